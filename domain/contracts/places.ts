@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { ROLES } from '../enums';
+import type { EndpointTable } from './endpoint';
+import { placeSchema } from './place';
+import { createTextSchema } from './primitives';
+
+const coordinatesQuerySchema = z.object({
+  lat: z.coerce.number<number>().min(-90).max(90),
+  lng: z.coerce.number<number>().min(-180).max(180),
+});
+
+const placeSuggestionSchema = placeSchema.extend({
+  /** For kind `airport`: the terminals to choose from, where they are known. */
+  terminals: z.array(placeSchema).optional(),
+  /** For kind `street`: the house number in the query that the address data does not have. */
+  missingHouse: z.string().optional(),
+});
+export type PlaceSuggestion = z.infer<typeof placeSuggestionSchema>;
+
+export const placeEndpoints = {
+  'GET /places/search': {
+    summary: 'Suggest addresses and places, nearest to lat and lng first',
+    access: ROLES,
+    query: coordinatesQuerySchema.partial().extend({ q: createTextSchema(300) }),
+    response: z.array(placeSuggestionSchema),
+  },
+  'GET /places/nearest': {
+    summary: 'Describe a point by its nearest address, keeping its coordinates',
+    access: ROLES,
+    query: coordinatesQuerySchema,
+    response: placeSchema,
+  },
+} as const satisfies EndpointTable;

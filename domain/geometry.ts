@@ -1,0 +1,24 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export const MOSCOW_CENTER: Coordinates = { lat: 55.7558, lng: 37.6173 };
+
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Great-circle distance by the haversine formula. */
+export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+  const latTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const lngTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const haversine =
+    latTerm + Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE) * lngTerm;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Degrees clockwise from north, in a planar approximation that suits short distances. */
+export function getBearing(from: Coordinates, to: Coordinates): number {
+  const eastOffset = (to.lng - from.lng) * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  return (Math.atan2(eastOffset, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
+}

@@ -1,0 +1,58 @@
+import type { WishRequest } from './contracts/wish';
+import {
+  REVIEW_REASONS,
+  type OrderState,
+  type PaymentKind,
+  type Purpose,
+  type ReviewReason,
+  type TripState,
+} from './enums';
+import { hasCarArrived, isTripActive, isTripOpen, isTripPending } from './trip-state';
+import { findWish } from './wishes';
+
+export const MAX_CAR_COUNT = 20;
+export const MAX_CAR_COUNT_WITHOUT_REVIEW = 5;
+
+type Trips = readonly { state: TripState }[];
+
+/** Why a dispatcher must approve the order. Empty for an order that is confirmed at once. */
+export function getReviewReasons(order: {
+  carCount: number;
+  isInServiceArea: boolean;
+  wishes: readonly WishRequest[];
+}): ReviewReason[] {
+  const isRequiredBy: Record<ReviewReason, boolean> = {
+    elderly_help: findWish(order.wishes, 'elderly_help') !== undefined,
+    out_of_area: !order.isInServiceArea,
+    many_cars: order.carCount > MAX_CAR_COUNT_WITHOUT_REVIEW,
+    preferred_driver: findWish(order.wishes, 'preferred_driver') !== undefined,
+  };
+  return REVIEW_REASONS.filter((reason) => isRequiredBy[reason]);
+}
+
+export function deriveOrderState(trips: Trips, isAwaitingApproval: boolean): OrderState {
+  if (trips.length === 0) return 'new';
+  if (!trips.some((trip) => isTripOpen(trip.state))) {
+    return trips.some((trip) => trip.state === 'done') ? 'completed' : 'cancelled';
+  }
+  if (trips.some((trip) => isTripActive(trip.state))) return 'in_progress';
+  return isAwaitingApproval ? 'needs_dispatch' : 'confirmed';
+}
+
+export function isOrderOpen(state: OrderState): boolean {
+  return state !== 'completed' && state !== 'cancelled';
+}
+
+export function canEditWishes(trips: Trips): boolean {
+  return trips.some((trip) => isTripOpen(trip.state)) && !trips.some((trip) => hasCarArrived(trip.state));
+}
+
+/** Time, addresses, price and payment may change until the first car sets off. */
+export function canAmendOrder(trips: Trips): boolean {
+  const remainingTrips = trips.filter((trip) => trip.state !== 'cancelled');
+  return remainingTrips.length > 0 && remainingTrips.every((trip) => isTripPending(trip.state));
+}
+
+export function getPurpose(paymentKind: PaymentKind): Purpose {
+  return paymentKind === 'corporate' ? 'business' : 'personal';
+}

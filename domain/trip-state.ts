@@ -1,0 +1,43 @@
+import type { DriverTripState, TripState } from './enums';
+import { getMinutesBetween, type Instant } from './moscow-time';
+
+/** How long after a trip ends its driver, and holders of its tracking link, keep access. */
+export const POST_TRIP_ACCESS_MINUTES = 60;
+
+const NEXT_DRIVER_STATES: Partial<Record<TripState, DriverTripState>> = {
+  assigned: 'en_route',
+  en_route: 'arrived',
+  arrived: 'on_trip',
+  on_trip: 'done',
+};
+
+/** The only state that the driver may move the trip to, or null if there is none. */
+export function getNextDriverState(state: TripState): DriverTripState | null {
+  return NEXT_DRIVER_STATES[state] ?? null;
+}
+
+export function isTripActive(state: TripState): boolean {
+  return state === 'en_route' || state === 'arrived' || state === 'on_trip';
+}
+
+export function isTripOpen(state: TripState): boolean {
+  return state !== 'done' && state !== 'cancelled';
+}
+
+/** True until the car sets off. */
+export function isTripPending(state: TripState): boolean {
+  return state === 'searching' || state === 'assigned';
+}
+
+/** While true, the passenger may cancel and dispatch may replace the driver or the nanny. */
+export function isBeforeBoarding(state: TripState): boolean {
+  return isTripOpen(state) && state !== 'on_trip';
+}
+
+export function hasCarArrived(state: TripState): boolean {
+  return state === 'arrived' || state === 'on_trip' || state === 'done';
+}
+
+export function isPostTripAccessExpired(finishedAt: Instant | null, now: Date): boolean {
+  return finishedAt !== null && getMinutesBetween(finishedAt, now) >= POST_TRIP_ACCESS_MINUTES;
+}

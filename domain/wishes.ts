@@ -1,0 +1,58 @@
+import type { WishRequest } from './contracts/wish';
+import { WISH_CODES, type ServiceClass, type WishCode } from './enums';
+import type { FieldErrorCode } from './errors';
+
+export const MAX_CHILD_SEATS = 3;
+export const MAX_BAGS = 8;
+
+const DELIVERY_WISH_CODES: readonly WishCode[] = ['luggage', 'preferred_driver'];
+const CHECKLIST_WISH_CODES: readonly WishCode[] = [
+  'child_seat',
+  'nanny',
+  'pet',
+  'luggage',
+  'elderly_help',
+  'sign_meet',
+];
+
+export function getAvailableWishCodes(serviceClass: ServiceClass): readonly WishCode[] {
+  return serviceClass === 'delivery' ? DELIVERY_WISH_CODES : WISH_CODES;
+}
+
+export function findWish<Wish extends WishRequest, Code extends WishCode>(
+  wishes: readonly Wish[],
+  code: Code,
+) {
+  return wishes.find((wish): wish is Extract<Wish, { code: Code }> => wish.code === code);
+}
+
+export function getWishQuantity(wish: WishRequest): number {
+  return wish.code === 'child_seat' || wish.code === 'luggage' ? wish.quantity : 1;
+}
+
+export function countWishUnits(wishes: readonly WishRequest[], code: WishCode): number {
+  return wishes.reduce((count, wish) => (wish.code === code ? count + getWishQuantity(wish) : count), 0);
+}
+
+/** Identifies a wish within its order: one per code, and one per category for child seats. */
+export function getWishKey(wish: WishRequest): string {
+  return wish.code === 'child_seat' ? `${wish.code}:${wish.seatCategory}` : wish.code;
+}
+
+export function findWishesError(
+  serviceClass: ServiceClass,
+  wishes: readonly WishRequest[],
+): FieldErrorCode | null {
+  const availableCodes = getAvailableWishCodes(serviceClass);
+  if (wishes.some((wish) => !availableCodes.includes(wish.code))) return 'wish_not_for_delivery';
+  if (new Set(wishes.map(getWishKey)).size < wishes.length) return 'duplicate_wish';
+  const childSeatCount = countWishUnits(wishes, 'child_seat');
+  if (childSeatCount > MAX_CHILD_SEATS) return 'too_many_child_seats';
+  if (childSeatCount === 0 && findWish(wishes, 'nanny')) return 'nanny_requires_child_seat';
+  return null;
+}
+
+/** The wishes that the driver confirms before En route. */
+export function getChecklistWishes<Wish extends WishRequest>(wishes: readonly Wish[]): Wish[] {
+  return wishes.filter((wish) => CHECKLIST_WISH_CODES.includes(wish.code));
+}
