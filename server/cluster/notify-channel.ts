@@ -1,0 +1,92 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CHANNEL_NAME = 'kareta_cluster';
+const RECONNECT_DELAY_MS = 500;
+const HEARTBEAT_INTERVAL_MS = 5000;
+const TIMEOUT_MS = 10_000;
+
+interface NotifyChannelOptions {
+  databaseUrl: string;
+  logger: Logger;
+  onPayload(payload: string): void;
+  onConnectionChange(isConnected: boolean): void;
+}
+
+/** A dedicated LISTEN connection that reconnects. Rejects if the first connection fails. */
+export async function openNotifyChannel(options: NotifyChannelOptions) {
+  const { databaseUrl, logger, onPayload, onConnectionChange } = options;
+  let activeClient: pg.Client | null = null;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let pendingReconnect = Promise.resolve();
+  let isClosed = false;
+
+  function handleConnectionLoss(client: pg.Client, error: unknown): void {
+    if (client !== activeClient) return;
+    activeClient = null;
+    void client.end();
+    logger.warn({ err: error }, 'Cluster bus disconnected');
+    onConnectionChange(false);
+    scheduleReconnect();
+  }
+
+  async function connect(): Promise<void> {
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      application_name: 'kareta-bus',
+      connectionTimeoutMillis: TIMEOUT_MS,
+      query_timeout: TIMEOUT_MS,
+    });
+    client.on('error', (error) => handleConnectionLoss(client, error));
+    client.on('notification', ({ payload = '' }) => onPayload(payload));
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${CHANNEL_NAME}`);
+    } catch (error) {
+      void client.end();
+      throw error;
+    }
+    activeClient = client;
+  }
+
+  function scheduleReconnect(): void {
+    if (isClosed) return;
+    reconnectTimer = setTimeout(() => {
+      pendingReconnect = connect().then(() => {
+        logger.info('Cluster bus reconnected');
+        if (!isClosed) onConnectionChange(true);
+      }, scheduleReconnect);
+    }, RECONNECT_DELAY_MS);
+  }
+
+  let lastQuery = Promise.resolve();
+
+  /** Runs statements one at a time, in call order. A failure counts as a lost connection. */
+  function enqueueQuery(text: string, values?: unknown[]): Promise<void> {
+    lastQuery = lastQuery.then(async () => {
+      const client = activeClient;
+      await client?.query(text, values).catch((error) => handleConnectionLoss(client, error));
+    });
+    return lastQuery;
+  }
+
+  await connect();
+  // A connection that died without a TCP reset looks the same as a quiet channel.
+  const heartbeatTimer = setInterval(() => void enqueueQuery('SELECT 1'), HEARTBEAT_INTERVAL_MS);
+
+  return {
+    isConnected: () => activeClient !== null,
+    /** Sends `payloads` in one transaction. They are dropped while the channel is disconnected. */
+    notify: (payloads: string[]) =>
+      enqueueQuery(`SELECT pg_notify('${CHANNEL_NAME}', unnest($1::text[]))`, [payloads]),
+    async close(): Promise<void> {
+      isClosed = true;
+      clearInterval(heartbeatTimer);
+      clearTimeout(reconnectTimer);
+      await Promise.all([pendingReconnect, lastQuery]);
+      const client = activeClient;
+      activeClient = null;
+      await client?.end();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { ClusterBus } from './cluster/bus';
+import type { Config } from './config';
+import type { Executor } from './db/connection';
+import type { RoadRouter } from './gateways/road-router';
+import type { SmsSender } from './gateways/sms';
+import type { PositionStore } from './positions/position-store';
+import type { RealtimePublisher } from './realtime/publisher';
+import type { SessionStore } from './sessions/session-store';
+import type { TariffCache } from './tariffs/tariff-cache';
+
+/** The dependencies of every handler, use case and job. */
+export interface ServerContext extends Executor {
+  config: Config;
+  pool: pg.Pool;
+  logger: Logger;
+  now(): Date;
+  sms: SmsSender;
+  router: RoadRouter;
+  bus: ClusterBus;
+  sessions: SessionStore;
+  tariffs: TariffCache;
+  positions: PositionStore;
+  realtime: RealtimePublisher;
+}
