@@ -1,0 +1,19 @@
+import airports from './data/airports.json';
+import { getDistanceKm, type Coordinates } from './geometry';
+
+const AIRFIELD_RADIUS_KM = 2;
+const TERMINAL_RADIUS_KM = 0.6;
+/** An airfield with known terminals needs no margin for them, which would cover the houses next to it. */
+const MAPPED_AIRFIELD_RADIUS_KM = 1;
+
+const zones = airports.flatMap((airport) => [
+  {
+    center: airport,
+    radiusKm: airport.terminals.length > 0 ? MAPPED_AIRFIELD_RADIUS_KM : AIRFIELD_RADIUS_KM,
+  },
+  ...airport.terminals.map((terminal) => ({ center: terminal, radiusKm: TERMINAL_RADIUS_KM })),
+]);
+
+export function isAtAirport(point: Coordinates): boolean {
+  return zones.some(({ center, radiusKm }) => getDistanceKm(center, point) <= radiusKm);
+}
