@@ -16,19 +16,36 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+export const profileChangesSchema = z
+  .object({
+    name: nameSchema,
+    language: z.enum(LANGUAGES),
+    pushToken: createRequiredTextSchema(500).nullable(),
+  })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+const deletionPreviewSchema = z.object({
+  /** The order whose ride is under way. Deletion is refused until it ends. */
+  activeOrderId: idSchema.nullable(),
+  openOrderCount: z.int(),
+  openRouteCount: z.int(),
+  openRentalCount: z.int(),
+});
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
+
 export const profileEndpoints = {
   'GET /me': { summary: "Get the caller's profile", access: ROLES, response: profileSchema },
   'PATCH /me': {
     summary: "Change the caller's name, language or push token",
     access: ROLES,
-    body: z
-      .object({
-        name: nameSchema,
-        language: z.enum(LANGUAGES),
-        pushToken: createRequiredTextSchema(500).nullable(),
-      })
-      .partial(),
+    body: profileChangesSchema,
     response: profileSchema,
+  },
+  'GET /me/deletion': {
+    summary: 'Preview what deleting the account would cancel',
+    access: ['passenger'],
+    response: deletionPreviewSchema,
   },
   'DELETE /me': {
     summary: 'Delete the account and anonymize its trips',

@@ -32,11 +32,13 @@ CREATE INDEX profiles_staff_idx ON profiles (role) WHERE role <> 'passenger';
 -- lower() leaves Cyrillic unchanged in a database with the C locale.
 CREATE FUNCTION fold_case(input text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN translate(lower(input), 'АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯё', 'абвгдеежзийклмнопрстуфхцчшщъыьэюяе');
+CREATE INDEX companies_name_idx ON companies (fold_case(name), id);
 CREATE INDEX profiles_name_idx ON profiles USING gin (fold_case(name) gin_trgm_ops);
 CREATE INDEX profiles_phone_digits_idx ON profiles USING gin (phone gin_trgm_ops);
 
 CREATE TABLE places (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  number bigint GENERATED ALWAYS AS IDENTITY,
   profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
   label text NOT NULL CHECK (length(label) BETWEEN 1 AND 30),
   address text NOT NULL,

@@ -9,4 +9,7 @@ CREATE TABLE feedback (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX feedback_profile_idx ON feedback (profile_id);
+-- The console lists low ratings first, then the newest. Negated stars give all keys one direction.
+CREATE INDEX feedback_trips_idx ON feedback ((-stars), created_at, id) WHERE trip_id IS NOT NULL;
+CREATE INDEX feedback_app_idx ON feedback ((-stars), created_at, id) WHERE trip_id IS NULL;
 `;

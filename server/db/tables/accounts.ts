@@ -25,6 +25,7 @@ export interface AccountTables {
   };
   places: {
     id: Generated<string>;
+    number: Generated<number>;
     profileId: string;
     label: string;
     address: string;
