@@ -51,6 +51,7 @@ export const FIELD_ERROR_CODES = [
   'code_incorrect',
   'code_expired',
   'consent_required',
+  'invalid_company_code',
   'company_code_unknown',
   'invalid_card_digits',
   'corporate_unavailable',

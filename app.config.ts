@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const BACKGROUND_COLOR = '#0F131C';
+
+const PERMISSION_TEXTS = {
+  ru: {
+    CFBundleDisplayName: 'Карета',
+    NSLocationWhenInUseUsageDescription:
+      'Геопозиция нужна, чтобы подставить адрес подачи, а водителям — чтобы показывать машину пассажиру и диспетчеру.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'На смене и в поездке Карета передаёт положение машины, даже если экран заблокирован или открыт навигатор.',
+  },
+  en: {
+    CFBundleDisplayName: 'Kareta',
+    NSLocationWhenInUseUsageDescription:
+      'Your location fills in the pickup address. For drivers, it shows the car to the passenger and the dispatcher.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'On shift and during a trip, Kareta shares the car’s position even when the screen is locked or a navigator is open.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Kareta',
+  slug: 'kareta',
+  scheme: 'kareta',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  locales: {
+    ru: { ios: PERMISSION_TEXTS.ru, android: { app_name: 'Карета' } },
+    en: { ios: PERMISSION_TEXTS.en, android: { app_name: 'Kareta' } },
+  },
+  ios: {
+    bundleIdentifier: 'ru.kareta.app',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: 'ru.kareta.app',
+    // A restored backup would hold cached trips without the token that guards them.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BACKGROUND_COLOR },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ['expo-localization', { supportedLocales: ['ru', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          PERMISSION_TEXTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+  ],
+};
+
+export default config;

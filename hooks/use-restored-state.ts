@@ -1,0 +1,51 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { createPersistOptions } from '@/lib/query-cache';
+import type { Services } from '@/lib/services';
+import { hydrateStores } from '@/store/persisted-store';
+import { expireSession, useSession } from '@/store/session';
+
+const TOKEN_RETRY_DELAY_MS = 500;
+const MAX_FOREGROUND_FAILURES = 10;
+
+/** Loads the stores, the query cache and the session token. Returns true once all three are in memory. */
+export function useRestoredState({ storage, tokenStore }: Services, queryClient: QueryClient): boolean {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    let foregroundFailureCount = 0;
+    const [stopPersisting, cacheRestored] = persistQueryClient(createPersistOptions(queryClient, storage));
+
+    async function restoreToken(): Promise<void> {
+      let token: string | null = null;
+      try {
+        token = useSession.getState().profile && (await tokenStore.readToken());
+      } catch {
+        // A locked keychain says nothing about the session. One that keeps failing in the foreground is corrupt.
+        if (AppState.currentState === 'active') foregroundFailureCount += 1;
+        if (foregroundFailureCount < MAX_FOREGROUND_FAILURES) {
+          retryTimeoutId = setTimeout(restoreToken, TOKEN_RETRY_DELAY_MS);
+          return;
+        }
+      }
+      if (token === null) expireSession();
+      else useSession.setState({ token });
+      setIsRestored(true);
+    }
+
+    // An unreadable cache is discarded, and the app starts without it.
+    void Promise.allSettled([hydrateStores(storage), cacheRestored])
+      .then(() => queryClient.invalidateQueries({ refetchType: 'none' }))
+      .then(restoreToken);
+
+    return () => {
+      clearTimeout(retryTimeoutId);
+      stopPersisting();
+    };
+  }, [queryClient, storage, tokenStore]);
+
+  return isRestored;
+}

@@ -1,0 +1,32 @@
+import './plural-rules';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LANGUAGES, type Language } from '@/domain/enums';
+import { en } from '@/locales/en';
+import { ru } from '@/locales/ru';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof ru };
+  }
+}
+
+/** The first of the device's languages that the app supports, or English. */
+export function getDeviceLanguage(): Language {
+  const languages = getLocales().flatMap((locale) =>
+    LANGUAGES.filter((code) => code === locale.languageCode),
+  );
+  return languages[0] ?? 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { ru: { translation: ru }, en: { translation: en } },
+  lng: getDeviceLanguage(),
+  fallbackLng: 'ru',
+  initAsync: false,
+  // React escapes rendered text.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,12 @@
+import type { DownloadedFile } from './api';
+
+// Safari reads the object URL after the click returns.
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export async function saveFile({ bytes, fileName, contentType }: DownloadedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}

@@ -1,0 +1,43 @@
+import { booking } from './booking';
+import { catalog } from './catalog';
+import { chat } from './chat';
+import { common } from './common';
+import { companies } from './companies';
+import { dispatch } from './dispatch';
+import { driver } from './driver';
+import { errors } from './errors';
+import { fleet } from './fleet';
+import { home } from './home';
+import { kit } from './kit';
+import { legal } from './legal';
+import { map } from './map';
+import { notices } from './notices';
+import { profile } from './profile';
+import { routes } from './routes';
+import { signIn } from './sign-in';
+import { tracking } from './tracking';
+import { trips } from './trips';
+import { wishes } from './wishes';
+
+export const en = {
+  booking,
+  catalog,
+  chat,
+  common,
+  companies,
+  dispatch,
+  driver,
+  errors,
+  fleet,
+  home,
+  kit,
+  legal,
+  map,
+  notices,
+  profile,
+  routes,
+  signIn,
+  tracking,
+  trips,
+  wishes,
+};
