@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { MAX_FEEDBACK_COMMENT_LENGTH, MAX_STARS } from '../feedback';
 import type { EndpointTable } from './endpoint';
 import {
-  contactSchema,
   createPageSchema,
   createTextSchema,
   idParamsSchema,
@@ -30,7 +29,8 @@ const feedbackSchema = z.object({
 export type Feedback = z.infer<typeof feedbackSchema>;
 
 const dispatchFeedbackSchema = feedbackSchema.extend({
-  passenger: contactSchema.nullable(),
+  passengerName: z.string().nullable(),
+  passengerPhone: z.string().nullable(),
   orderId: idSchema.nullable(),
   orderNumber: z.int().nullable(),
   driverName: z.string().nullable(),

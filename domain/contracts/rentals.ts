@@ -4,7 +4,6 @@ import { MAX_RENTAL_MONTHS, MAX_RENTAL_TEXT_LENGTH } from '../rental';
 import type { EndpointTable } from './endpoint';
 import { idempotencyHeadersSchema } from './order-request';
 import {
-  contactSchema,
   createPageSchema,
   createTextSchema,
   dateSchema,
@@ -26,7 +25,8 @@ const rentalRequestSchema = newRentalRequestSchema.extend({
   id: idSchema,
   number: z.int(),
   profileId: idSchema,
-  passenger: contactSchema,
+  passengerName: z.string(),
+  passengerPhone: z.string(),
   state: z.enum(RENTAL_REQUEST_STATES),
   /** The latest message from dispatch to the passenger. Empty if there is none. */
   reply: z.string(),

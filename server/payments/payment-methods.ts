@@ -24,13 +24,21 @@ export function listPaymentMethods({ db }: Executor, profileId: string): Promise
 }
 
 /** The caller holds the profile's lock. Cash replaces a deleted default. */
-export async function deletePaymentMethod({ db }: Transaction, method: PaymentMethod): Promise<void> {
-  await db.deleteFrom('paymentMethods').where('id', '=', method.id).execute();
-  if (!method.isDefault) return;
+export async function deletePaymentMethod(
+  { db }: Transaction,
+  profileId: string,
+  filter: { id: string } | { kind: 'corporate' },
+): Promise<void> {
+  const deleted = await db
+    .deleteFrom('paymentMethods')
+    .where((eb) => eb.and({ profileId, ...filter }))
+    .returning('isDefault')
+    .executeTakeFirst();
+  if (!deleted?.isDefault) return;
   await db
     .updateTable('paymentMethods')
     .set({ isDefault: true })
-    .where('profileId', '=', method.profileId)
+    .where('profileId', '=', profileId)
     .where('kind', '=', 'cash')
     .execute();
 }

@@ -30,6 +30,11 @@ export function lockProfile(tx: Transaction, profileId: string): Promise<Profile
   return selectProfile(tx, profileId).forNoKeyUpdate().executeTakeFirstOrThrow(createDeletedProfileError);
 }
 
+/** Also blocks inserts that refer to the profile, such as an order sent at the same moment. */
+export function lockProfileForDeletion(tx: Transaction, profileId: string): Promise<Profile> {
+  return selectProfile(tx, profileId).forUpdate().executeTakeFirstOrThrow(createDeletedProfileError);
+}
+
 export function updateProfile(
   context: ServerContext,
   profileId: string,
