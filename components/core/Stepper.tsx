@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '@/constants/theme';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { FieldError } from './FieldError';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface StepperProps {
+  label: string;
+  description?: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  error?: string | null;
+}
+
+/** A labeled row with minus and plus buttons. */
+export function Stepper({ label, description, value, min, max, onChange, error }: StepperProps) {
+  const { t } = useTranslation();
+
+  function changeValue(step: number) {
+    playSelectionHaptic();
+    onChange(value + step);
+  }
+
+  return (
+    <Column role="group" aria-label={label} gap="xs">
+      <Row>
+        <View style={styles.texts}>
+          <Text>{label}</Text>
+          {description ? (
+            <Text variant="caption" color={colors.inkMuted}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.control}>
+          <IconButton
+            icon="remove"
+            variant="plain"
+            label={t('kit.decrease', { label })}
+            disabled={value <= min}
+            onPress={() => changeValue(-1)}
+          />
+          <Text
+            aria-live="polite"
+            variant="heading"
+            color={value > 0 ? colors.ink : colors.inkMuted}
+            align="center"
+            tabular
+            style={styles.value}
+          >
+            {value}
+          </Text>
+          <IconButton
+            icon="add"
+            variant="plain"
+            label={t('kit.increase', { label })}
+            disabled={value >= max}
+            onPress={() => changeValue(1)}
+          />
+        </View>
+      </Row>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  value: { minWidth: 24 },
+});

@@ -1,0 +1,26 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { colors } from '@/constants/theme';
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/constants/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** A value from `colors` or `tones`. */
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits one width, for prices and timers that change in place. */
+  tabular?: boolean;
+}
+
+export function Text({ variant = 'body', color = colors.ink, align, tabular, style, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[textStyles[variant], { color, textAlign: align }, tabular && styles.tabular, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});
