@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { ClusterBus } from './cluster/bus';
 import type { Config } from './config';
 import type { Executor } from './db/connection';
+import type { PushGateway } from './gateways/push-gateway';
 import type { RoadRouter } from './gateways/road-router';
 import type { SmsSender } from './gateways/sms';
 import type { PositionStore } from './positions/position-store';
@@ -17,6 +18,8 @@ export interface ServerContext extends Executor {
   logger: Logger;
   now(): Date;
   sms: SmsSender;
+  /** Null when the operator has no push provider. Notices then stay in the app and in SMS. */
+  push: PushGateway | null;
   router: RoadRouter;
   bus: ClusterBus;
   sessions: SessionStore;
