@@ -2,11 +2,19 @@ import type { Profile } from '@/domain/contracts/profile';
 import { createValidationError } from '@/domain/errors';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/transaction';
+import { consumeRateLimit, createHourlyLimiter } from '@/server/http/rate-limit';
 import { deletePaymentMethod } from '@/server/payments/payment-methods';
 import { publishAvailabilityChange } from './availability';
 
+const CODE_ATTEMPTS_PER_HOUR = 10;
+
 /** A profile whose row the transaction has locked. */
 type LockedProfile = Pick<Profile, 'id' | 'companyId'>;
+
+/** Call outside the transaction, so that a wrong code stays counted. */
+export async function consumeCodeAttempt(context: ServerContext, profileId: string): Promise<void> {
+  await consumeRateLimit(createHourlyLimiter(context, CODE_ATTEMPTS_PER_HOUR), profileId);
+}
 
 export async function unlinkCompany(
   context: ServerContext,

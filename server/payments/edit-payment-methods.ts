@@ -1,7 +1,7 @@
 import { MAX_CARD_COUNT } from '@/domain/account-limits';
 import type { NewPaymentMethod, PaymentMethod } from '@/domain/contracts/payment-methods';
 import { createNotFoundError, DomainError } from '@/domain/errors';
-import { linkCompany, unlinkCompany } from '@/server/companies/membership';
+import { consumeCodeAttempt, linkCompany, unlinkCompany } from '@/server/companies/membership';
 import type { ServerContext } from '@/server/context';
 import { runTransaction, type Transaction } from '@/server/db/transaction';
 import { lockProfile } from '@/server/profiles/profiles';
@@ -38,6 +38,7 @@ export async function addPaymentMethod(
   profileId: string,
   request: NewPaymentMethod,
 ): Promise<PaymentMethod> {
+  if (request.kind === 'corporate') await consumeCodeAttempt(context, profileId);
   const cardLast4 = request.kind === 'card' ? (request.cardLast4 ?? null) : null;
   return runTransaction(context, async (tx) => {
     const profile = await lockProfile(tx, profileId);

@@ -83,6 +83,7 @@ export function deleteAccount(context: ServerContext, profileId: string): Promis
     await anonymizeFeedback(tx, profileId);
     await revokeSessions(context, tx, profileId);
     await tx.db.deleteFrom('signInCodes').where('phone', '=', profile.phone).execute();
+    await tx.db.deleteFrom('rateLimits').where('key', 'in', [profile.phone, profileId]).execute();
     // Places, payment methods, regular routes, rentals and notices are removed by ON DELETE CASCADE.
     await tx.db.deleteFrom('profiles').where('id', '=', profileId).execute();
     tx.afterCommit(() => {

@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import { useErrorText } from '@/hooks/use-error-text';
+import { Dialog } from './Dialog';
+
+interface ConfirmDialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Confirms a destructive request. Open while mounted; closes on success and shows a failure in place. */
+export function ConfirmDialog({ onConfirm, onClose, ...texts }: ConfirmDialogProps) {
+  const { getErrorText } = useErrorText();
+  const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm, onSuccess: () => onClose() });
+  return (
+    <Dialog
+      {...texts}
+      visible
+      destructive
+      loading={isPending}
+      error={error && getErrorText(error)}
+      onConfirm={() => mutate()}
+      onClose={onClose}
+    />
+  );
+}
