@@ -1,1 +1,1 @@
-export const map = {};
+export const map = { title: 'Map', updating: 'updating', recenter: 'Recenter the map' };

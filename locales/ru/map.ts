@@ -1,1 +1,1 @@
-export const map = {};
+export const map = { title: 'Карта', updating: 'обновляется', recenter: 'Вернуть карту на место' };

@@ -1,0 +1,133 @@
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import type { Order, OrderSummary } from '@/domain/contracts/order';
+import type { WishRequest } from '@/domain/contracts/wish';
+import type { Purpose } from '@/domain/enums';
+import { isOrderOpen } from '@/domain/order-state';
+import type { Api } from '@/lib/api';
+import { useServices } from '@/lib/services';
+
+export type OrderScope = 'upcoming' | 'past';
+
+/** The socket delivers changes at once. Polling covers a connection that has died unnoticed. */
+const BACKSTOP_POLL_INTERVAL_MS = 30_000;
+const PAGE_SIZE = 30;
+const MAX_PREFETCHED_ORDER_COUNT = 10;
+
+const orderKeys = {
+  lists: ['orders', 'list'],
+  list: (scope: OrderScope, purpose?: Purpose) => ['orders', 'list', scope, purpose ?? 'all'],
+  detail: (id: string) => ['orders', 'detail', id],
+  recentPlaces: ['orders', 'recent-places'],
+};
+
+function createOrderQuery(api: Api, id: string) {
+  return queryOptions({
+    queryKey: orderKeys.detail(id),
+    queryFn: () => api.request('GET /orders/:id', { params: { id } }),
+  });
+}
+
+export function useOrder(id: string) {
+  const { api } = useServices();
+  return useQuery({
+    ...createOrderQuery(api, id),
+    refetchInterval: ({ state }) =>
+      state.data && isOrderOpen(state.data.state) ? BACKSTOP_POLL_INTERVAL_MS : false,
+  });
+}
+
+function flattenPages({ pages }: InfiniteData<{ items: OrderSummary[] }>): OrderSummary[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function useOrderList(scope: OrderScope, purpose?: Purpose) {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    queryKey: orderKeys.list(scope, purpose),
+    queryFn: ({ pageParam }) =>
+      api.request('GET /orders', { query: { scope, purpose, cursor: pageParam, limit: PAGE_SIZE } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+    select: flattenPages,
+    refetchInterval: ({ state }) =>
+      scope === 'upcoming' && state.data?.pages[0]?.items.length ? BACKSTOP_POLL_INTERVAL_MS : false,
+  });
+}
+
+/** Lists the open orders and caches the details of the nearest ones, so that they open offline. */
+export function useOpenOrders(): OrderSummary[] | undefined {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const orders = useOrderList('upcoming').data;
+
+  useEffect(() => {
+    for (const { id } of orders?.slice(0, MAX_PREFETCHED_ORDER_COUNT) ?? []) {
+      // An order that changes is invalidated, and only then is it fetched again.
+      void queryClient.prefetchQuery({ ...createOrderQuery(api, id), staleTime: Infinity });
+    }
+  }, [api, queryClient, orders]);
+
+  return orders;
+}
+
+export function useRecentPlaces() {
+  const { api } = useServices();
+  return useQuery({ queryKey: orderKeys.recentPlaces, queryFn: () => api.request('GET /me/recent-places') });
+}
+
+/** Returns a function that caches an order from a server reply and refreshes the lists that show it. */
+export function useStoreOrder() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (order: Order) => {
+      // A request that started before the change would otherwise overwrite it.
+      void queryClient.cancelQueries({ queryKey: orderKeys.detail(order.id) });
+      queryClient.setQueryData(orderKeys.detail(order.id), order);
+      void queryClient.invalidateQueries({ queryKey: orderKeys.lists });
+      void queryClient.invalidateQueries({ queryKey: orderKeys.recentPlaces });
+    },
+    [queryClient],
+  );
+}
+
+function useOrderMutation<Input>(orderId: string, mutationFn: (input: Input) => Promise<Order>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: useStoreOrder(),
+    // A refusal usually means that the cached order is out of date.
+    onError: () => void queryClient.invalidateQueries({ queryKey: orderKeys.detail(orderId) }),
+  });
+}
+
+/** Cancels the car `tripId`, or every car when it is null. */
+export function useCancelOrder(id: string) {
+  const { api } = useServices();
+  return useOrderMutation(id, (tripId: string | null) =>
+    tripId
+      ? api.request('POST /trips/:id/cancel', { params: { id: tripId } })
+      : api.request('POST /orders/:id/cancel', { params: { id } }),
+  );
+}
+
+export function useUpdateWishes(id: string) {
+  const { api } = useServices();
+  return useOrderMutation(id, (wishes: WishRequest[]) =>
+    api.request('PUT /orders/:id/wishes', { params: { id }, body: { wishes } }),
+  );
+}
+
+export function useChangePayment(id: string) {
+  const { api } = useServices();
+  return useOrderMutation(id, (paymentMethodId: string) =>
+    api.request('PUT /orders/:id/payment', { params: { id }, body: { paymentMethodId } }),
+  );
+}
