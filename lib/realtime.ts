@@ -12,7 +12,7 @@ export interface RealtimeEvents extends ServerEvents {
 }
 
 export interface Realtime {
-  /** Connects as the signed-in user, and keeps reconnecting until `disconnect` is called. */
+  /** Opens a new connection as the signed-in user, and keeps reconnecting until `disconnect` is called. */
   connect(): void;
   disconnect(): void;
   isConnected(): boolean;

@@ -6,6 +6,7 @@ import type { Executor } from './db/connection';
 import type { PushGateway } from './gateways/push-gateway';
 import type { RoadRouter } from './gateways/road-router';
 import type { SmsSender } from './gateways/sms';
+import type { DriverStatusCache } from './positions/driver-status';
 import type { PositionStore } from './positions/position-store';
 import type { RealtimePublisher } from './realtime/publisher';
 import type { SessionStore } from './sessions/session-store';
@@ -25,5 +26,6 @@ export interface ServerContext extends Executor {
   sessions: SessionStore;
   tariffs: TariffCache;
   positions: PositionStore;
+  driverStatuses: DriverStatusCache;
   realtime: RealtimePublisher;
 }

@@ -13,6 +13,7 @@ import { createHttpApp } from './http/app';
 import { closeHttpServer, listenOnAddress } from './http/listener';
 import { startJobWorker } from './jobs/worker';
 import { createLogger } from './logger';
+import { createDriverStatusCache } from './positions/driver-status';
 import { PositionStore } from './positions/position-store';
 import { createRealtimePublisher } from './realtime/publisher';
 import { startRealtime } from './realtime/start-realtime';
@@ -65,13 +66,15 @@ async function createContext(options: ServerOptions): Promise<ServerContext> {
   );
   const bus = await connectClusterBus(config.databaseUrl, logger);
   const core = { config, logger, now, sms, push, pool, client: pool, db: createQueryBuilder(pool), bus };
+  const positions = new PositionStore();
   return {
     ...core,
     router: options.router ?? createRoadRouter({ valhallaUrl: config.valhallaUrl, logger }),
     sessions: createSessionStore(core),
     tariffs: createTariffCache(core),
-    positions: new PositionStore(),
-    realtime: createRealtimePublisher(core),
+    positions,
+    driverStatuses: createDriverStatusCache(core),
+    realtime: createRealtimePublisher({ bus, positions }),
   };
 }
 

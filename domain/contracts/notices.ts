@@ -30,6 +30,8 @@ const NOTICE_KINDS = [
   'route_declined',
   'route_driver_changed',
   'route_ride_failed',
+  'rental_contacted',
+  'rental_closed',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 

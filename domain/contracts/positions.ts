@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import type { Coordinates } from '../geometry';
 import type { EndpointTable } from './endpoint';
 import { coordinatesSchema } from './place';
-import { idSchema, instantSchema } from './primitives';
+import { idSchema } from './primitives';
 
 /** Unlike `instantSchema` it accepts any year, because a phone's clock may be reset to 1970. */
 const phoneTimeSchema = z.iso.datetime({ offset: true, error: 'invalid_date' });
@@ -24,14 +25,13 @@ const locationResultSchema = z.object({
 });
 export type LocationResult = z.infer<typeof locationResultSchema>;
 
-const driverPositionSchema = coordinatesSchema.extend({
-  driverId: idSchema,
-  tripId: idSchema.nullable(),
-  heading: z.number().nullable(),
+export interface DriverPosition extends Coordinates {
+  driverId: string;
+  tripId: string | null;
+  heading: number | null;
   /** When the fix was taken, by the server's clock. */
-  positionAt: instantSchema,
-});
-export type DriverPosition = z.infer<typeof driverPositionSchema>;
+  positionAt: string;
+}
 
 export const positionEndpoints = {
   'POST /driver/location': {
@@ -39,10 +39,5 @@ export const positionEndpoints = {
     access: ['driver'],
     body: locationReportSchema,
     response: locationResultSchema,
-  },
-  'GET /dispatch/positions': {
-    summary: 'List the latest position of each driver who is on shift or on a trip',
-    access: ['dispatcher'],
-    response: z.array(driverPositionSchema),
   },
 } as const satisfies EndpointTable;

@@ -38,8 +38,8 @@ export interface ReadMark {
 export interface ServerEvents {
   /** To the booker on every accepted position, and to the booker and the driver on every change. */
   'trip:update': TripUpdate;
-  /** To the booker, the drivers and all dispatchers after any change to these orders. */
-  'order:update': { orderIds: string[] };
+  /** To the booker, the drivers and all dispatchers after any change to the order. */
+  'order:update': { orderId: string };
   'message:new': Message;
   'message:read': ReadMark;
   'notice:new': Notice;

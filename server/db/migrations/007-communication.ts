@@ -37,12 +37,13 @@ CREATE TABLE notices (
 CREATE UNIQUE INDEX notices_deduplication_key ON notices (profile_id, deduplication_key)
   WHERE deduplication_key IS NOT NULL;
 CREATE INDEX notices_unread_idx ON notices (profile_id, id) WHERE read_at IS NULL;
+CREATE INDEX notices_order_idx ON notices (order_id);
+CREATE INDEX notices_created_idx ON notices (created_at);
 
 -- Tracking SMS to riders and parcel recipients. A row is kept for a day, to enforce the rate limits.
 CREATE TABLE tracking_messages (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   booker_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
-  trip_id uuid NOT NULL REFERENCES trips,
   phone text NOT NULL,
   created_at timestamptz(3) NOT NULL
 );
@@ -59,4 +60,12 @@ CREATE TABLE driver_positions (
   recorded_at_ms bigint NOT NULL,
   position_at timestamptz(3) NOT NULL
 ) WITH (fillfactor = 50);
+
+-- The open sockets of drivers. Each server renews its own rows, so those of a crashed server expire.
+CREATE UNLOGGED TABLE driver_connections (
+  driver_id uuid NOT NULL,
+  socket_id text COLLATE "C" NOT NULL,
+  expires_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (driver_id, socket_id)
+);
 `;

@@ -33,7 +33,6 @@ export interface CommunicationTables {
   trackingMessages: {
     id: GeneratedAlways<number>;
     bookerId: string;
-    tripId: string;
     phone: string;
     createdAt: Timestamp;
   };

@@ -1,0 +1,40 @@
+import type { Message, MessageRequest } from '@/domain/contracts/messages';
+import { DomainError } from '@/domain/errors';
+import type { ServerContext } from '@/server/context';
+import type { SessionUser } from '@/server/sessions/session-store';
+import { selectMessages } from './list-messages';
+import { loadThread } from './thread-access';
+
+/** Returns undefined if the sender already has a message with this `clientId`. */
+async function insertMessage(context: ServerContext, sender: SessionUser, request: MessageRequest) {
+  const row = await context.db
+    .insertInto('messages')
+    .values({ ...request, senderId: sender.id, sentAt: context.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return row && { ...row, senderRole: sender.role, senderName: sender.name };
+}
+
+/** Stores a message and publishes it. A repeated request returns the stored one, even in a closed chat. */
+export async function sendMessage(
+  context: ServerContext,
+  sender: SessionUser,
+  request: MessageRequest,
+): Promise<Message> {
+  const { chat, audience } = await loadThread(context, sender, request.tripId);
+  const message = chat.isOpen ? await insertMessage(context, sender, request) : undefined;
+  if (message) {
+    context.realtime.publishEvent(audience, 'message:new', message);
+    return message;
+  }
+
+  const storedMessage = await selectMessages(context, request.tripId)
+    .where('senderId', '=', sender.id)
+    .where('clientId', '=', request.clientId)
+    .executeTakeFirst();
+  if (!storedMessage) throw new DomainError('chat_closed', 'The chat closed an hour after the trip ended');
+  // The server that stored the message may have crashed before publishing it.
+  context.realtime.publishEvent(audience, 'query:invalidate', { queryKey: ['messages'] });
+  return storedMessage;
+}
