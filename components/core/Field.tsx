@@ -1,8 +1,9 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { fontFamilies, MAX_FONT_SCALE } from '@/constants/typography';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { EnterKeyContext } from './Form';
 import { Icon, type IconName } from './Icon';
 
 interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
@@ -26,6 +27,7 @@ export function Field({
   ...inputProps
 }: FieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const handleEnterKey = useContext(EnterKeyContext);
   return (
     <FieldFrame
       label={label}
@@ -47,6 +49,7 @@ export function Field({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.inkMuted}
         selectionColor={colors.link}
+        onSubmitEditing={handleEnterKey}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
