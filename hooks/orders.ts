@@ -1,11 +1,4 @@
-import {
-  queryOptions,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import type { Order, OrderSummary } from '@/domain/contracts/order';
 import type { WishRequest } from '@/domain/contracts/wish';
@@ -44,10 +37,6 @@ export function useOrder(id: string) {
   });
 }
 
-function flattenPages({ pages }: InfiniteData<{ items: OrderSummary[] }>): OrderSummary[] {
-  return pages.flatMap((page) => page.items);
-}
-
 export function useOrderList(scope: OrderScope, purpose?: Purpose) {
   const { api } = useServices();
   return useInfiniteQuery({
@@ -56,17 +45,16 @@ export function useOrderList(scope: OrderScope, purpose?: Purpose) {
       api.request('GET /orders', { query: { scope, purpose, cursor: pageParam, limit: PAGE_SIZE } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
-    select: flattenPages,
     refetchInterval: ({ state }) =>
       scope === 'upcoming' && state.data?.pages[0]?.items.length ? BACKSTOP_POLL_INTERVAL_MS : false,
   });
 }
 
-/** Lists the open orders and caches the details of the nearest ones, so that they open offline. */
+/** Lists the first page of open orders and caches the details of the nearest ones, so that they open offline. */
 export function useOpenOrders(): OrderSummary[] | undefined {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const orders = useOrderList('upcoming').data;
+  const orders = useOrderList('upcoming').data?.pages[0]?.items;
 
   useEffect(() => {
     for (const { id } of orders?.slice(0, MAX_PREFETCHED_ORDER_COUNT) ?? []) {

@@ -59,7 +59,7 @@ export function RideMap(props: RideMapProps) {
   if (following.focusKey !== focusKey) setFollowing({ focusKey, isActive: true });
 
   function applyStaleness(car: MapCar): CanvasCar {
-    if (!isPositionStale(car.positionAt, now)) return { ...car, tone: car.tone ?? 'default' };
+    if (!isPositionStale(car, now)) return { ...car, tone: car.tone ?? 'default' };
     return { ...car, tone: 'stale', label: [car.label, t('map.updating')].filter(Boolean).join(' · ') };
   }
 

@@ -7,8 +7,11 @@ const STALE_POSITION_AGE_MS = 60_000;
 
 type PositionedTrip = Pick<Trip, 'id' | 'state' | 'driverLat' | 'driverLng' | 'heading' | 'positionAt'>;
 
-export function isPositionStale(positionAt: string | null, now: Date): boolean {
-  return positionAt === null || now.getTime() - Date.parse(positionAt) > STALE_POSITION_AGE_MS;
+export function isPositionStale(
+  { positionAt, maxAgeMs = STALE_POSITION_AGE_MS }: Pick<MapCar, 'positionAt' | 'maxAgeMs'>,
+  now: Date,
+): boolean {
+  return positionAt === null || now.getTime() - Date.parse(positionAt) > maxAgeMs;
 }
 
 /** Returns null for a trip that is not active or has no position yet. */

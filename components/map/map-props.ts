@@ -8,6 +8,8 @@ export interface MapCar extends Coordinates {
   /** Degrees clockwise from north. */
   heading: number | null;
   positionAt: string | null;
+  /** The position age at which the car turns gray. Defaults to 60 seconds. */
+  maxAgeMs?: number;
   label?: string;
   tone?: Exclude<CarTone, 'stale'>;
 }

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/core/Button';
+import { Sheet } from '@/components/core/Sheet';
+import type { Place } from '@/domain/contracts/place';
+import { EntranceField } from './EntranceField';
+
+interface EntranceSheetProps {
+  place: Place;
+  onSave: (place: Place) => void;
+  onClose: () => void;
+}
+
+export function EntranceSheet({ place, onSave, onClose }: EntranceSheetProps) {
+  const { t } = useTranslation();
+  const [entrance, setEntrance] = useState(place.entrance ?? '');
+
+  function saveEntrance() {
+    onSave({ ...place, entrance: entrance.trim() || null });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('map.entranceTitle')}
+      subtitle={place.address}
+      onClose={onClose}
+      footer={<Button label={t('kit.done')} onPress={saveEntrance} />}
+    >
+      <EntranceField autoFocus value={entrance} onChangeText={setEntrance} onSubmitEditing={saveEntrance} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/core/Chip';
+import { Field } from '@/components/core/Field';
+import { FormSheet } from '@/components/core/FormSheet';
+import { Row } from '@/components/core/Stack';
+import { favoriteEndpoints } from '@/domain/contracts/favorites';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { getFavoriteIcon } from './favorite-icon';
+
+const SUGGESTED_NAME_KEYS = ['home', 'office', 'school'] as const;
+const nameSchema = favoriteEndpoints['PATCH /places/:id'].body;
+
+interface FavoriteNameFormProps {
+  title: string;
+  address: string;
+  initialLabel?: string;
+  /** The sheet closes when the promise resolves, and shows a rejection in place. */
+  onSubmit: (label: string) => Promise<unknown>;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+function FavoriteNameForm({
+  title,
+  address,
+  initialLabel = '',
+  onSubmit,
+  onClose,
+  children,
+}: FavoriteNameFormProps) {
+  const { t } = useTranslation();
+  const [label, setLabel] = useState(initialLabel);
+  const form = useFormSubmit(nameSchema, { label }, (values) => onSubmit(values.label).then(onClose));
+
+  return (
+    <FormSheet form={form} title={title} subtitle={address} submitLabel={t('kit.save')} onClose={onClose}>
+      <Field
+        label={t('map.favorite.name')}
+        value={label}
+        error={form.getFieldError('label')}
+        autoFocus
+        returnKeyType="done"
+        onChangeText={setLabel}
+        onSubmitEditing={form.submit}
+      />
+      <Row gap="sm" wrap>
+        {SUGGESTED_NAME_KEYS.map((key) => t(`map.favorite.suggestions.${key}`)).map((name) => (
+          <Chip key={name} label={name} icon={getFavoriteIcon(name)} onPress={() => setLabel(name)} />
+        ))}
+      </Row>
+      {children}
+    </FormSheet>
+  );
+}
+
+export function FavoriteNameSheet({ isVisible, ...props }: FavoriteNameFormProps & { isVisible: boolean }) {
+  return isVisible ? <FavoriteNameForm {...props} /> : null;
+}

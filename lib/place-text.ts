@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+import type { PlaceInput } from '@/domain/contracts/place';
+
+type PlaceText = Pick<PlaceInput, 'label' | 'address' | 'entrance'>;
+
+function splitParts(text: string): string[] {
+  return text.split(',').map((part) => part.trim());
+}
+
+/** A bare number gets the word "entrance"; other text, such as "from the yard", stands as typed. */
+export function getEntranceText(entrance: string, t: TFunction): string {
+  return /^\d+\S?$/.test(entrance) ? t('map.entranceNumber', { entrance }) : entrance;
+}
+
+/** The parts of the address that the label does not already show, and the entrance. */
+export function getPlaceSubtitle({ label, address, entrance }: PlaceText, t: TFunction): string {
+  const labelParts = splitParts(label.toLowerCase());
+  const otherParts = splitParts(address).filter((part) => !labelParts.includes(part.toLowerCase()));
+  return [otherParts.join(', '), entrance && getEntranceText(entrance, t)].filter(Boolean).join(' · ');
+}
