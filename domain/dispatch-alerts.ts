@@ -40,11 +40,13 @@ const ATTENTION_LEAD_MINUTES = 12 * 60;
 
 type OrderTiming = Pick<Order, 'scheduledAt' | 'createdAt'>;
 
-interface AlertTrip extends Pick<Trip, 'state' | 'assignedAt' | 'seenAt' | 'enRouteAt' | 'handover'> {
+type AlertTrip = Pick<Trip, 'state' | 'assignedAt' | 'seenAt' | 'enRouteAt' | 'handover'>;
+
+interface DriverStatus {
   /** Time of the driver's latest position. */
   positionAt: string | null;
   /** Estimated minutes until the driver finishes another trip that is active now. */
-  driverBusyMinutes: number | null;
+  busyMinutes: number | null;
 }
 
 interface CustomTrip {
@@ -61,13 +63,18 @@ interface CustomOrder extends Pick<Order, 'state' | 'class' | 'reviewReasons' | 
   trips: readonly CustomTrip[];
 }
 
-export function getTripAlerts(order: OrderTiming, trip: AlertTrip, now: Date): DispatchAlert[] {
+export function getTripAlerts(
+  order: OrderTiming,
+  trip: AlertTrip,
+  driver: DriverStatus,
+  now: Date,
+): DispatchAlert[] {
   const isSearching = trip.state === 'searching';
   const isAssigned = trip.state === 'assigned';
   const minutesToPickup = getMinutesBetween(now, getPickupAt(order));
   const minutesSinceAssignment = getMinutesBetween(trip.assignedAt ?? now, now);
   const minutesSinceDeparture = getMinutesBetween(trip.enRouteAt ?? now, now);
-  const minutesSincePosition = trip.positionAt ? getMinutesBetween(trip.positionAt, now) : Infinity;
+  const minutesSincePosition = driver.positionAt ? getMinutesBetween(driver.positionAt, now) : Infinity;
 
   const isRaised: Record<DispatchAlert, boolean> = {
     nobody_came: trip.state === 'on_trip' && trip.handover?.outcome === 'nobody_came',
@@ -79,9 +86,7 @@ export function getTripAlerts(order: OrderTiming, trip: AlertTrip, now: Date): D
       minutesToPickup < APPROACH_MINUTES &&
       minutesSinceAssignment > MAX_DEPARTURE_DELAY_MINUTES,
     driver_overrunning:
-      isAssigned &&
-      trip.driverBusyMinutes !== null &&
-      trip.driverBusyMinutes + APPROACH_MINUTES > minutesToPickup,
+      isAssigned && driver.busyMinutes !== null && driver.busyMinutes + APPROACH_MINUTES > minutesToPickup,
     car_silent:
       isTripActive(trip.state) &&
       Math.min(minutesSinceDeparture, minutesSincePosition) >= MAX_SILENCE_MINUTES,
@@ -120,7 +125,7 @@ export function getCustomReasons(order: CustomOrder): CustomReason[] {
   return CUSTOM_REASONS.filter((reason) => isRaised[reason]);
 }
 
-interface TriagedOrder extends OrderTiming, Pick<Order, 'reviewReasons'> {
+interface TriagedOrder extends OrderTiming, Pick<Order, 'number' | 'reviewReasons'> {
   alerts: readonly DispatchAlert[];
   customReasons: readonly CustomReason[];
   trips: readonly Pick<Trip, 'state'>[];
@@ -145,6 +150,11 @@ function getUrgencyTier(order: TriagedOrder, now: Date): number {
 export function sortByUrgency<Item extends TriagedOrder>(orders: readonly Item[], now: Date): Item[] {
   return orders
     .map((order) => ({ order, tier: getUrgencyTier(order, now), pickupMs: toEpochMs(getPickupAt(order)) }))
-    .sort((first, second) => first.tier - second.tier || first.pickupMs - second.pickupMs)
+    .sort(
+      (first, second) =>
+        first.tier - second.tier ||
+        first.pickupMs - second.pickupMs ||
+        first.order.number - second.order.number,
+    )
     .map(({ order }) => order);
 }

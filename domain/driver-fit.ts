@@ -1,15 +1,15 @@
 import type { DriverEquipment } from './contracts/fleet';
-import type { Wish } from './contracts/wish';
+import type { WishRequest } from './contracts/wish';
 import type { ServiceClass } from './enums';
 import { CLASS_CAPACITIES } from './service-classes';
 import { countWishUnits } from './wishes';
 
 interface OrderRequirements {
   class: ServiceClass;
-  wishes: readonly Wish[];
+  wishes: readonly WishRequest[];
 }
 
-function canMeetWish(driver: DriverEquipment, wish: Wish, childSeatCount: number): boolean {
+function canMeetWish(driver: DriverEquipment, wish: WishRequest, childSeatCount: number): boolean {
   const capacity = CLASS_CAPACITIES[driver.class];
   switch (wish.code) {
     case 'child_seat':
@@ -27,7 +27,10 @@ function canMeetWish(driver: DriverEquipment, wish: Wish, childSeatCount: number
   }
 }
 
-export function findUnmetWishes(driver: DriverEquipment, wishes: readonly Wish[]): Wish[] {
+export function findUnmetWishes<Wish extends WishRequest>(
+  driver: DriverEquipment,
+  wishes: readonly Wish[],
+): Wish[] {
   const childSeatCount = countWishUnits(wishes, 'child_seat');
   return wishes.filter((wish) => !canMeetWish(driver, wish, childSeatCount));
 }

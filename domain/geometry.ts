@@ -22,3 +22,9 @@ export function getBearing(from: Coordinates, to: Coordinates): number {
   const eastOffset = (to.lng - from.lng) * Math.cos(from.lat * RADIANS_PER_DEGREE);
   return (Math.atan2(eastOffset, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
 }
+
+const SAME_POINT_TOLERANCE_KM = 0.005;
+
+export function isSamePoint(first: Coordinates, second: Coordinates): boolean {
+  return getDistanceKm(first, second) < SAME_POINT_TOLERANCE_KM;
+}

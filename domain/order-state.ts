@@ -8,7 +8,7 @@ import {
   type TripState,
 } from './enums';
 import { hasCarArrived, isTripActive, isTripOpen, isTripPending } from './trip-state';
-import { findWish } from './wishes';
+import { findWish, isSameWish } from './wishes';
 
 export const MAX_CAR_COUNT = 20;
 export const MAX_CAR_COUNT_WITHOUT_REVIEW = 5;
@@ -28,6 +28,21 @@ export function getReviewReasons(order: {
     preferred_driver: findWish(order.wishes, 'preferred_driver') !== undefined,
   };
   return REVIEW_REASONS.filter((reason) => isRequiredBy[reason]);
+}
+
+/** A reviewed wish that is added or changed needs review again. One that is removed no longer does. */
+export function getReviewReasonsAfterEdit(
+  order: { reviewReasons: readonly ReviewReason[]; wishes: readonly WishRequest[] },
+  newWishes: readonly WishRequest[],
+): ReviewReason[] {
+  const getWishReasons = (wishes: readonly WishRequest[]) =>
+    getReviewReasons({ carCount: 1, isInServiceArea: true, wishes });
+  const addedWishes = newWishes.filter((wish) => !order.wishes.some((other) => isSameWish(wish, other)));
+  const removedWishes = order.wishes.filter((wish) => !newWishes.some((other) => isSameWish(wish, other)));
+  const keptReasons = order.reviewReasons.filter((reason) => !getWishReasons(removedWishes).includes(reason));
+  return REVIEW_REASONS.filter(
+    (reason) => keptReasons.includes(reason) || getWishReasons(addedWishes).includes(reason),
+  );
 }
 
 export function deriveOrderState(trips: Trips, isAwaitingApproval: boolean): OrderState {

@@ -23,7 +23,8 @@ export function normalizePhone(text: string): string | null {
 export function normalizeAccountPhone(text: string): string | null {
   const phone = normalizePhone(text);
   if (phone === null) return null;
-  const isRussian = /^\+7\d{10}$/.test(phone);
+  // No Russian area code starts with 89: that is `8 9…` with a digit missing.
+  const isRussian = /^\+7(?!89)\d{10}$/.test(phone);
   const isForeign = text.includes('+') && !/^\+(0|7|89)/.test(phone);
   return isRussian || isForeign ? phone : null;
 }

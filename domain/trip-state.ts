@@ -1,5 +1,5 @@
 import type { DriverTripState, TripState } from './enums';
-import { getMinutesBetween, type Instant } from './moscow-time';
+import { getMinutesBetween, toEpochMs, type Instant } from './moscow-time';
 
 /** How long after a trip ends its driver, and holders of its tracking link, keep access. */
 export const POST_TRIP_ACCESS_MINUTES = 60;
@@ -40,4 +40,17 @@ export function hasCarArrived(state: TripState): boolean {
 
 export function isPostTripAccessExpired(finishedAt: Instant | null, now: Date): boolean {
   return finishedAt !== null && getMinutesBetween(finishedAt, now) >= POST_TRIP_ACCESS_MINUTES;
+}
+
+/** Dispatch may close an active trip, or an assigned one that is due: the phone may have died before En route. */
+export function canCloseTrip(state: TripState, scheduledAt: Instant | null, now: Date): boolean {
+  return isTripActive(state) || (state === 'assigned' && toEpochMs(scheduledAt ?? now) <= now.getTime());
+}
+
+type StepTimes = Record<'assignedAt' | 'enRouteAt' | 'arrivedAt' | 'onTripAt', string | null>;
+
+/** The server time of a tap sent `delayMs` late, clamped between the trip's previous step and `now`. */
+export function getTapTime(trip: StepTimes, delayMs: number, now: Date): string {
+  const previousStepAt = trip.onTripAt ?? trip.arrivedAt ?? trip.enRouteAt ?? trip.assignedAt ?? now;
+  return new Date(Math.max(toEpochMs(previousStepAt), now.getTime() - Math.max(0, delayMs))).toISOString();
 }

@@ -39,6 +39,19 @@ export function getWishKey(wish: WishRequest): string {
   return wish.code === 'child_seat' ? `${wish.code}:${wish.seatCategory}` : wish.code;
 }
 
+function serializeWishContent(wish: WishRequest): string {
+  const entries = Object.entries(wish).filter(
+    ([key, value]) => key !== 'id' && key !== 'orderId' && value !== null && value !== undefined,
+  );
+  // A replacer array fixes the key order, also inside `children`.
+  return JSON.stringify(Object.fromEntries(entries), [...entries.map(([key]) => key).sort(), 'name', 'age']);
+}
+
+/** Compares content, ignoring ids, key order and absent fields. */
+export function isSameWish(first: WishRequest, second: WishRequest): boolean {
+  return serializeWishContent(first) === serializeWishContent(second);
+}
+
 export function findWishesError(
   serviceClass: ServiceClass,
   wishes: readonly WishRequest[],

@@ -66,6 +66,8 @@ export const driverCandidateSchema = driverSchema.extend({
   etaMin: z.int().nullable(),
   /** A booking that overlaps this trip. Such a driver cannot be assigned. */
   conflict: bookingSchema.nullable(),
+  /** A regular route of the driver that runs then but has no order for that date yet. It also prevents assignment. */
+  conflictingRouteNumber: z.int().nullable(),
   nextBooking: bookingSchema.nullable(),
 });
 export type DriverCandidate = z.infer<typeof driverCandidateSchema>;

@@ -179,7 +179,7 @@ export const regularRouteEndpoints = {
   },
   'PUT /route-requests/:id/payment': {
     ...routeAction,
-    summary: 'Change the payment method of rides not yet ordered',
+    summary: 'Change the payment method of the route and its coming rides',
     body: z.object({ paymentMethodId: idSchema }),
   },
   'POST /route-requests/:id/end': {

@@ -53,7 +53,7 @@ CREATE INDEX orders_profile_idx ON orders (profile_id, number);
 CREATE INDEX orders_open_idx ON orders (profile_id, pickup_at, number) WHERE state NOT IN ('completed', 'cancelled');
 CREATE INDEX orders_past_idx ON orders (profile_id, pickup_at, number) WHERE state IN ('completed', 'cancelled');
 CREATE INDEX orders_finished_idx ON orders (state, number) WHERE state IN ('completed', 'cancelled');
-CREATE INDEX orders_company_idx ON orders (company_id, pickup_at) INCLUDE (total) WHERE company_id IS NOT NULL;
+CREATE INDEX orders_company_idx ON orders (company_id, pickup_at) INCLUDE (id, total) WHERE company_id IS NOT NULL;
 
 CREATE TABLE trips (
   id uuid PRIMARY KEY,
@@ -91,6 +91,7 @@ CREATE TABLE trips (
 );
 CREATE UNIQUE INDEX trips_one_active_per_driver ON trips (driver_id) WHERE state IN ('en_route', 'arrived', 'on_trip');
 CREATE INDEX trips_driver_idx ON trips (driver_id, finished_at) WHERE driver_id IS NOT NULL;
+CREATE INDEX trips_plate_idx ON trips (plate, finished_at) WHERE plate IS NOT NULL;
 
 CREATE TABLE order_events (
   order_id uuid NOT NULL REFERENCES orders,

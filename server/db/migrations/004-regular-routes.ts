@@ -50,4 +50,5 @@ CREATE TABLE route_rides (
   CHECK ((status = 'ordered') = (order_id IS NOT NULL)),
   CHECK ((status = 'failed') = (failure_reason IS NOT NULL))
 );
+CREATE INDEX route_rides_date_idx ON route_rides (date);
 `;
