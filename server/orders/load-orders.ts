@@ -96,3 +96,9 @@ export const loadDriverOrders = defineOrderQuery<[driverId: string, finishedAfte
      UNION SELECT order_id FROM trips WHERE driver_id = $1 AND finished_at > $2))
    ORDER BY o.pickup_at, o.number`,
 );
+
+export const loadActiveOrdersOfDrivers = defineOrderQuery<[driverIds: string[]]>(
+  'active-orders-of-drivers',
+  `WHERE o.id = ANY(ARRAY(
+     SELECT order_id FROM trips WHERE driver_id = ANY($1) AND state IN ('en_route', 'arrived', 'on_trip')))`,
+);
