@@ -1,0 +1,73 @@
+import type { RouteActivation } from '@/domain/contracts/regular-routes';
+import { createValidationError } from '@/domain/errors';
+import { assertPriceCoversSurcharges } from '@/server/dispatch/approve-order';
+import { lockAssignableNanny } from '@/server/dispatch/assign-nanny';
+import { lockAssignableDriver } from '@/server/fleet/load-drivers';
+import {
+  notifyRouteActivated,
+  notifyRouteDeclined,
+  notifyRouteDriverChanged,
+} from '@/server/notices/route-notices';
+import { loadTariffs } from '@/server/tariffs/tariff-cache';
+import { assignRouteStaff, orderMissingRides, replaceRouteDriver, updateOpenRides } from './ride-orders';
+import { assertFreeForRoute } from './route-conflicts';
+import { assertRouteState, saveRoute, type RouteEdit, type RouteRecord } from './route-record';
+
+type RouteTerms = Pick<RouteRecord, 'driverId' | 'nannyId' | 'approvedPrice'>;
+
+async function assertRouteTerms(
+  edit: RouteEdit,
+  { driverId, nannyId, approvedPrice }: RouteTerms,
+): Promise<void> {
+  const { tx, route } = edit;
+  if (route.permanentDriver && !driverId) throw createValidationError({ driverId: 'required' });
+  if (approvedPrice !== null) {
+    assertPriceCoversSurcharges(
+      approvedPrice,
+      route.wishes,
+      (await loadTariffs(tx))[route.class].wishSurcharges,
+    );
+  } else if (!route.origin.inServiceArea || !route.dest.inServiceArea) {
+    throw createValidationError({ price: 'required' });
+  }
+  if (driverId) {
+    await lockAssignableDriver(tx, driverId);
+    if (driverId !== route.driverId) await assertFreeForRoute(edit, { column: 'driverId', id: driverId });
+  }
+  if (nannyId && nannyId !== route.nannyId) {
+    await lockAssignableNanny(tx, nannyId);
+    await assertFreeForRoute(edit, { column: 'nannyId', id: nannyId });
+  }
+}
+
+/** On an active route, an omitted field keeps its value, and a new price applies to rides not yet ordered. */
+export async function activateRoute(edit: RouteEdit, activation: RouteActivation): Promise<void> {
+  const { context, tx, route, actor } = edit;
+  assertRouteState(route, 'new', 'active');
+  const { state: previousState, driverId: previousDriverId, approvedPrice: previousPrice } = route;
+  const {
+    driverId = route.driverId,
+    nannyId = route.nannyId,
+    price: approvedPrice = route.approvedPrice,
+  } = activation;
+  await assertRouteTerms(edit, { driverId, nannyId, approvedPrice });
+  await saveRoute(edit, { state: 'active', driverId, nannyId, approvedPrice, decidedBy: actor?.id ?? null });
+
+  if (previousState === 'new' || approvedPrice !== previousPrice)
+    await notifyRouteActivated(context, tx, route.id);
+  if (previousState === 'active' && driverId !== previousDriverId)
+    await notifyRouteDriverChanged(context, tx, route.id);
+
+  await updateOpenRides(edit, async (orderEdit) => {
+    if (previousDriverId && driverId !== previousDriverId)
+      await replaceRouteDriver(orderEdit, route, previousDriverId);
+    await assignRouteStaff(orderEdit, route);
+  });
+  await orderMissingRides(edit);
+}
+
+export async function declineRoute(edit: RouteEdit, declineReason: string): Promise<void> {
+  assertRouteState(edit.route, 'new');
+  await saveRoute(edit, { state: 'declined', declineReason, decidedBy: edit.actor?.id ?? null });
+  await notifyRouteDeclined(edit.context, edit.tx, edit.route.id);
+}
