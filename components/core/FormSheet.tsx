@@ -1,19 +1,27 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { Sheet } from './Sheet';
 
 interface FormFooterProps {
   /** The result of `useFormSubmit`. */
   form: { submit: () => void; isSubmitting: boolean; formError?: string };
   submitLabel: string;
+  destructive?: boolean;
 }
 
-export function FormFooter({ form, submitLabel }: FormFooterProps) {
+export function FormFooter({ form, submitLabel, destructive }: FormFooterProps) {
   return (
     <>
       {form.formError ? <Banner tone="danger" message={form.formError} /> : null}
-      <Button label={submitLabel} loading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={submitLabel}
+        variant={destructive ? 'danger' : 'primary'}
+        loading={form.isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 }
@@ -21,11 +29,41 @@ export function FormFooter({ form, submitLabel }: FormFooterProps) {
 interface FormSheetProps extends FormFooterProps {
   title: string;
   subtitle?: string;
+  /** Asks for confirmation before closing. */
+  hasChanges?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Open while mounted, so that each opening starts with fresh form state. */
-export function FormSheet({ form, submitLabel, ...sheetProps }: FormSheetProps) {
-  return <Sheet visible {...sheetProps} footer={<FormFooter form={form} submitLabel={submitLabel} />} />;
+export function FormSheet({
+  title,
+  subtitle,
+  hasChanges,
+  onClose,
+  children,
+  ...footerProps
+}: FormSheetProps) {
+  const { t } = useTranslation();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  return (
+    <Sheet
+      visible
+      title={title}
+      subtitle={subtitle}
+      footer={<FormFooter {...footerProps} />}
+      onClose={hasChanges ? () => setIsDiscarding(true) : onClose}
+    >
+      {children}
+      <Dialog
+        destructive
+        visible={isDiscarding}
+        title={t('profile.discard.title')}
+        confirmLabel={t('profile.discard.confirm')}
+        cancelLabel={t('profile.discard.cancel')}
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </Sheet>
+  );
 }

@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { layout, space } from '@/constants/theme';
@@ -28,7 +28,9 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { getErrorText } = useErrorText();
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  // An item that moved between two page requests appears in both pages.
+  const loadedItems = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = [...new Map(loadedItems.map((item) => [getKey(item), item])).values()];
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -55,6 +57,7 @@ export function PagedList<Item>({
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={renderFooter()}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerStyle={[styles.content, contentStyle]}

@@ -7,6 +7,7 @@ export const profile = {
     saved: 'Name saved',
   },
   groups: { ordering: 'Ordering', services: 'Services', support: 'Support', documents: 'Documents' },
+  discard: { title: 'Discard changes?', confirm: 'Discard', cancel: 'Keep editing' },
   routes: 'Regular routes',
   routesHint: 'On a schedule, with your own driver',
   supportHint: '{{phone}} · 24/7',

@@ -7,6 +7,7 @@ export const profile = {
     saved: 'Имя сохранено',
   },
   groups: { ordering: 'Для заказа', services: 'Услуги', support: 'Поддержка', documents: 'Документы' },
+  discard: { title: 'Закрыть без сохранения?', confirm: 'Не сохранять', cancel: 'Вернуться' },
   routes: 'Регулярные маршруты',
   routesHint: 'По расписанию, со своим водителем',
   supportHint: '{{phone}} · круглосуточно',

@@ -4,6 +4,7 @@ import { canChangeRentalState, getRentalStartDateError } from '@/domain/rental';
 import type { ServerContext } from '@/server/context';
 import { runTransaction, type Transaction } from '@/server/db/transaction';
 import type { SessionUser } from '@/server/http/handlers';
+import { notifyRentalState } from '@/server/notices/rental-notices';
 import { lockProfile } from '@/server/profiles/profiles';
 import { lockRental, selectRentals } from './load-rentals';
 
@@ -79,6 +80,8 @@ export function changeRentalState(
 
     const columns = { state, reply, updatedAt: context.now().toISOString() };
     await tx.db.updateTable('rentalRequests').set(columns).where('id', '=', rentalId).execute();
+    if (user.role === 'dispatcher' && state !== 'new')
+      await notifyRentalState(context, tx, rental.profileId, state);
     publishRentalChange(context, tx, rental.profileId);
     return { ...rental, ...columns };
   });

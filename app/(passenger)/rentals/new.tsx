@@ -1,0 +1,1 @@
+export { NewRentalScreen as default } from '@/components/rentals/NewRentalScreen';

@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/core/Button';
+import { EmptyState } from '@/components/core/EmptyState';
+import { IconButton } from '@/components/core/IconButton';
+import { PagedList } from '@/components/core/PagedList';
+import { Column, Row } from '@/components/core/Stack';
+import { Text } from '@/components/core/Text';
+import type { Company } from '@/domain/contracts/companies';
+import { addCalendarDays, getMoscowMonth, getMoscowMonthRange } from '@/domain/moscow-time';
+import { useDownloadStatement, useStatement } from '@/hooks/companies';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useFormat } from '@/hooks/use-format';
+import { getServerNow } from '@/store/clock';
+import { showToast } from '@/store/toast';
+import { StatementRow } from './StatementRow';
+import { StatementTotals } from './StatementTotals';
+
+function getPreviousMonth(month: string): string {
+  return getMoscowMonth(addCalendarDays(`${month}-01`, -1));
+}
+
+function getNextMonth(month: string): string {
+  return getMoscowMonth(getMoscowMonthRange(month).end);
+}
+
+export function StatementList({ company, header }: { company: Company; header: ReactNode }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormat();
+  const { getErrorText } = useErrorText();
+  const [month, setMonth] = useState(() => getMoscowMonth(getServerNow()));
+  const statementQuery = useStatement(company.id, month);
+  const download = useDownloadStatement(company);
+  const statement = statementQuery.data?.pages[0];
+
+  function handleDownload() {
+    download.mutate(month, { onError: (error) => showToast(getErrorText(error), 'danger') });
+  }
+
+  return (
+    <PagedList
+      query={statementQuery}
+      getKey={(line) => line.tripId}
+      renderItem={(line) => <StatementRow line={line} />}
+      header={
+        <Column gap="lg">
+          {header}
+          <Row wrap justify="space-between">
+            <Row gap="xs">
+              <IconButton
+                icon="chevron-back"
+                label={t('companies.statement.previousMonth')}
+                onPress={() => setMonth(getPreviousMonth)}
+              />
+              <Text aria-live="polite" variant="heading" align="center" style={styles.month}>
+                {formatMonth(month)}
+              </Text>
+              <IconButton
+                icon="chevron-forward"
+                label={t('companies.statement.nextMonth')}
+                onPress={() => setMonth(getNextMonth)}
+              />
+            </Row>
+            <Button
+              size="small"
+              icon="download"
+              label={t('companies.statement.download')}
+              loading={download.isPending}
+              onPress={handleDownload}
+            />
+          </Row>
+          {statement && <StatementTotals statement={statement} />}
+        </Column>
+      }
+      empty={
+        <EmptyState
+          icon="receipt"
+          title={t('companies.statement.emptyTitle')}
+          message={t('companies.statement.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { minWidth: 144 },
+});
