@@ -61,6 +61,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           PERMISSION_TEXTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

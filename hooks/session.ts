@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import type { ApiInput, ApiResponse } from '@/lib/api';
 import { clearAccountQueries } from '@/lib/query-cache';
 import { useServices } from '@/lib/services';
+import { recordCodeRequest, useCodeRequest } from '@/store/code-request';
 import { useIsOnline } from '@/store/connectivity';
 import { clearAccountStores } from '@/store/persisted-store';
 import { useSession } from '@/store/session';
@@ -41,6 +42,7 @@ export function useStartSession() {
     await queryClient.invalidateQueries({ refetchType: 'none' });
     queryClient.setQueryData(PROFILE_KEY, profile);
     useSession.setState({ profile, token, expiredProfileId: null });
+    useCodeRequest.setState({ codeRequest: null });
   };
 }
 
@@ -49,6 +51,7 @@ export function useRequestCode() {
   const language = useSettings((settings) => settings.language);
   return useMutation({
     mutationFn: (phone: string) => api.request('POST /sessions/code', { body: { phone, language } }),
+    onSuccess: ({ resendAfterSeconds }, phone) => recordCodeRequest(phone, resendAfterSeconds),
   });
 }
 

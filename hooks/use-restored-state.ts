@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { createPersistOptions } from '@/lib/query-cache';
 import type { Services } from '@/lib/services';
-import { hydrateStores } from '@/store/persisted-store';
+import { hydrateStoresOnce } from '@/store/persisted-store';
 import { expireSession, useSession } from '@/store/session';
 
 const TOKEN_RETRY_DELAY_MS = 500;
@@ -37,7 +37,7 @@ export function useRestoredState({ storage, tokenStore }: Services, queryClient:
     }
 
     // An unreadable cache is discarded, and the app starts without it.
-    void Promise.allSettled([hydrateStores(storage), cacheRestored])
+    void Promise.allSettled([hydrateStoresOnce(storage), cacheRestored])
       .then(() => queryClient.invalidateQueries({ refetchType: 'none' }))
       .then(restoreToken);
 

@@ -10,7 +10,6 @@ type InputArguments<Key extends EndpointKey> = keyof RequestInput<Endpoints[Key]
 
 export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
-  fileName: string;
   contentType: string;
 }
 

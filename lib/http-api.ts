@@ -100,8 +100,6 @@ export function createHttpApi(options: HttpApiOptions): Api {
     download: (key, ...[input]) =>
       send(key, input ?? {}, async (response) => ({
         bytes: new Uint8Array(await response.arrayBuffer()),
-        fileName:
-          /filename="([^"]+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1] ?? 'kareta',
         contentType: response.headers.get('content-type') ?? 'application/octet-stream',
       })),
   };

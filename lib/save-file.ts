@@ -3,7 +3,11 @@ import { shareAsync } from 'expo-sharing';
 import type { DownloadedFile } from './api';
 
 /** Opens the system share sheet, which offers Files, mail and messengers. */
-export async function saveFile({ bytes, fileName, contentType }: DownloadedFile): Promise<void> {
+export async function saveFile({
+  bytes,
+  fileName,
+  contentType,
+}: DownloadedFile & { fileName: string }): Promise<void> {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
   file.write(bytes);

@@ -3,7 +3,11 @@ import type { DownloadedFile } from './api';
 // Safari reads the object URL after the click returns.
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-export async function saveFile({ bytes, fileName, contentType }: DownloadedFile): Promise<void> {
+export async function saveFile({
+  bytes,
+  fileName,
+  contentType,
+}: DownloadedFile & { fileName: string }): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
   link.download = fileName;

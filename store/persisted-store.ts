@@ -15,6 +15,7 @@ type SelectPersisted<State> = (state: State) => Partial<State>;
 
 const registeredStores: RegisteredStore[] = [];
 let attachedStorage: KeyValueStorage | null = null;
+let hydration: Promise<unknown> | undefined;
 
 function createPersistedStore<State>(
   key: string,
@@ -60,12 +61,15 @@ export function createDeviceStore<State>(
   return createPersistedStore(DEVICE_KEY_PREFIX + name, initializer, selectPersisted);
 }
 
-/** Replaces the state of every persisted store with the contents of `storage`. */
-export async function hydrateStores(storage: KeyValueStorage): Promise<void> {
-  attachedStorage = null;
-  for (const store of registeredStores) store.reset();
-  attachedStorage = storage;
-  await Promise.all(registeredStores.map((store) => store.hydrate()));
+/** Replaces the state of every persisted store with the contents of `storage`, unless it is attached already. */
+export async function hydrateStoresOnce(storage: KeyValueStorage): Promise<void> {
+  if (attachedStorage !== storage) {
+    attachedStorage = null;
+    for (const store of registeredStores) store.reset();
+    attachedStorage = storage;
+    hydration = Promise.all(registeredStores.map((store) => store.hydrate()));
+  }
+  await hydration;
 }
 
 /** Also removes the stored state of stores whose chunk has not been loaded. */

@@ -30,3 +30,13 @@ export function expireSession(): void {
   const { profile } = useSession.getState();
   if (profile) useSession.setState({ profile: null, token: null, expiredProfileId: profile.id });
 }
+
+const HOME_PATHS = { passenger: '/', driver: '/driver', dispatcher: '/dispatch' } as const;
+
+/** The first screen that the current user may open. */
+export function useHomePath() {
+  return useSession(({ profile }) => {
+    if (!profile) return '/sign-in';
+    return profile.name ? HOME_PATHS[profile.role] : '/welcome';
+  });
+}

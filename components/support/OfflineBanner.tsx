@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/core/Icon';
+import { IconButton } from '@/components/core/IconButton';
+import { Row } from '@/components/core/Stack';
+import { Text } from '@/components/core/Text';
+import { colors, layout, space, tones } from '@/constants/theme';
+import { useCallPhone, useSupportPhone } from '@/hooks/use-call-phone';
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const supportPhone = useSupportPhone();
+  const callPhone = useCallPhone();
+  const message = t('common.offline');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View role="status" testID="offline-banner" style={[styles.banner, { paddingTop: insets.top }]}>
+      <Row style={styles.content}>
+        <Icon name="cloud-offline" color={colors.amber} />
+        <Text variant="captionStrong" color={colors.amber} style={styles.message}>
+          {message}
+        </Text>
+        {supportPhone ? (
+          <IconButton
+            icon="call"
+            label={t('common.callDispatcher')}
+            onPress={() => void callPhone(supportPhone)}
+          />
+        ) : null}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderBottomWidth: 1, borderBottomColor: tones.warning.line, backgroundColor: colors.sheet },
+  content: {
+    width: '100%',
+    maxWidth: layout.columnWidth,
+    minHeight: layout.controlHeight,
+    alignSelf: 'center',
+    paddingHorizontal: layout.margin,
+    paddingVertical: space.xs,
+  },
+  message: { flex: 1 },
+});

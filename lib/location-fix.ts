@@ -1,0 +1,17 @@
+import type { Coordinates } from '@/domain/geometry';
+
+export interface LocationFix extends Coordinates {
+  heading: number | null;
+  /** By the phone's clock. */
+  takenAtMs: number;
+}
+
+export type FixHandler = (fix: LocationFix) => Promise<void>;
+
+export interface TrackingOptions {
+  intervalMs: number;
+  /** Android shows this for as long as the foreground service runs. */
+  notification: { title: string; body: string };
+}
+
+export type TrackingStatus = 'started' | 'denied';
