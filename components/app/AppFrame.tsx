@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/core/ToastHost';
+import { RealtimeConnection } from '@/components/realtime/RealtimeConnection';
 import { OfflineBanner } from '@/components/support/OfflineBanner';
 import { colors } from '@/constants/theme';
 import { useConfig } from '@/hooks/config';
@@ -51,6 +52,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         )}
         <SafeAreaInsetsContext value={screenInsets}>
           {children}
+          <RealtimeConnection />
           <ToastHost />
         </SafeAreaInsetsContext>
       </View>

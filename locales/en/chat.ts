@@ -1,1 +1,32 @@
-export const chat = {};
+export const chat = {
+  title: 'Chat',
+  titleWithUnread: 'Chat, {{unreadCount}} unread',
+  order: 'Order {{number}}',
+  messages: 'Conversation',
+  message: 'Message',
+  send: 'Send',
+  tooLong: 'Shorten the message: {{length}} of {{maxLength}} characters',
+  loadEarlier: 'Show earlier',
+  emptyTitle: 'No messages yet',
+  emptyMessage: {
+    passenger: 'Tell the driver where to pick you up: the entrance, gate or exit.',
+    driver: 'Ask the passenger where to pull up.',
+    dispatcher: 'The passenger and the driver will both see your message.',
+  },
+  closed: 'This chat is closed: the trip ended over an hour ago.',
+  unavailableTitle: 'Chat unavailable',
+  unavailableMessage: 'You no longer have access to this trip.',
+  refusedToast: 'Message not delivered: the chat has closed',
+  roles: { passenger: 'Passenger', driver: 'Driver', dispatcher: 'Dispatcher' },
+  status: { pending: 'Pending', sent: 'Sent', read: 'Read', refused: 'Not delivered' },
+  quickReplies: {
+    comingOut: 'Coming out',
+    atEntrance: 'I’m at the entrance',
+    whereIsCar: 'Where are you parked?',
+    needFiveMinutes: 'I’ll be 5 minutes',
+    onMyWay: 'On my way',
+    waitingAtEntrance: 'Waiting at the entrance',
+    whichEntrance: 'Which entrance?',
+    inTraffic: 'Held up in traffic',
+  },
+};

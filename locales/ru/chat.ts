@@ -1,1 +1,32 @@
-export const chat = {};
+export const chat = {
+  title: 'Чат',
+  titleWithUnread: 'Чат, непрочитанных: {{unreadCount}}',
+  order: 'Заказ № {{number}}',
+  messages: 'Переписка',
+  message: 'Сообщение',
+  send: 'Отправить',
+  tooLong: 'Сократите сообщение: {{length}} из {{maxLength}} символов',
+  loadEarlier: 'Показать предыдущие',
+  emptyTitle: 'Сообщений пока нет',
+  emptyMessage: {
+    passenger: 'Подскажите водителю, где вас забрать: подъезд, въезд или выход.',
+    driver: 'Уточните у пассажира, куда подъехать.',
+    dispatcher: 'Ваше сообщение увидят пассажир и водитель.',
+  },
+  closed: 'Чат закрыт: после поездки прошло больше часа.',
+  unavailableTitle: 'Чат недоступен',
+  unavailableMessage: 'У вас больше нет доступа к этой поездке.',
+  refusedToast: 'Сообщение не доставлено: чат уже закрыт',
+  roles: { passenger: 'Пассажир', driver: 'Водитель', dispatcher: 'Диспетчер' },
+  status: { pending: 'Ожидает отправки', sent: 'Отправлено', read: 'Прочитано', refused: 'Не доставлено' },
+  quickReplies: {
+    comingOut: 'Уже выхожу',
+    atEntrance: 'Я у входа',
+    whereIsCar: 'Где вы стоите?',
+    needFiveMinutes: 'Буду через 5 минут',
+    onMyWay: 'Еду к вам',
+    waitingAtEntrance: 'Жду у входа',
+    whichEntrance: 'Какой подъезд?',
+    inTraffic: 'Задерживаюсь в пробке',
+  },
+};

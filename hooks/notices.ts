@@ -1,0 +1,34 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '@/lib/services';
+
+const noticeKeys = { list: ['notices', 'list'], unread: ['notices', 'unread'] };
+
+export function useNotices() {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    queryKey: noticeKeys.list,
+    queryFn: ({ pageParam }) => api.request('GET /notices', { query: { cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+    staleTime: 0,
+  });
+}
+
+export function useUnreadNoticeCount(): number {
+  const { api } = useServices();
+  const { data } = useQuery({
+    queryKey: noticeKeys.unread,
+    queryFn: () => api.request('GET /notices/unread'),
+  });
+  return data?.count ?? 0;
+}
+
+/** Leaves the list as it is, so that new notices stay highlighted while the user reads them. */
+export function useMarkNoticesRead() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (lastId: number) => api.request('POST /notices/read', { body: { lastId } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: noticeKeys.unread }),
+  });
+}
