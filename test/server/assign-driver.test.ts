@@ -1,0 +1,147 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import {
+  approveOrder,
+  assignDriver,
+  CHILD_SEAT,
+  collectOutcomes,
+  getDispatchOrder,
+  NANNY_WISHES,
+  putWishes,
+  setTripState,
+} from './support/order-actions';
+import { createOrder, createRide } from './support/orders';
+import { setUpServer } from './support/set-up-server';
+import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
+
+const server = setUpServer();
+let dispatcher, passenger;
+
+beforeAll(async () => {
+  dispatcher = await createDispatcher(server);
+  passenger = await createPassenger(server);
+});
+
+const createTripId = async (overrides) => (await createOrder(passenger, overrides)).trips[0].id;
+
+describe('filling an order', () => {
+  it('leaves one of 12 cars searching, with the reason, when 11 drivers are free', async () => {
+    for (let index = 0; index < 11; index++) await createDriver(server);
+    const { id } = await createOrder(passenger, { carCount: 12 });
+    await approveOrder(dispatcher, id);
+
+    await dispatcher.api.request('POST /dispatch/orders/:id/fill', { params: { id } });
+
+    const { trips } = await getDispatchOrder(dispatcher, id);
+    expect(trips.filter((trip) => trip.state === 'assigned')).toHaveLength(11);
+    expect(trips[11]).toMatchObject({ state: 'searching', unfilledReason: 'no_free_driver' });
+  });
+});
+
+describe('assigning a driver', () => {
+  it('tells the slower of two dispatchers', async () => {
+    const tripId = await createTripId();
+    const drivers = [await createDriver(server), await createDriver(server)];
+    expect(await collectOutcomes(drivers.map((driver) => assignDriver(dispatcher, tripId, driver)))).toEqual([
+      'assignment_changed',
+      'ok',
+    ]);
+  });
+
+  it('gives a driver only one of two overlapping trips', async () => {
+    const tripIds = [await createTripId(), await createTripId()];
+    const driver = await createDriver(server);
+    expect(await collectOutcomes(tripIds.map((tripId) => assignDriver(dispatcher, tripId, driver)))).toEqual([
+      'driver_busy',
+      'ok',
+    ]);
+  });
+
+  it('is refused before the order is approved', async () => {
+    const request = assignDriver(dispatcher, await createTripId({ carCount: 6 }), await createDriver(server));
+    await expect(request).rejects.toMatchObject({ status: 409, code: 'order_not_approved' });
+  });
+
+  it('restarts the trip for a replacement', async () => {
+    const { driver, tripId } = await createRide(server, { state: 'arrived' });
+    const replacement = await createDriver(server);
+    const { trips } = await assignDriver(dispatcher, tripId, replacement, { replaces: driver.id });
+    expect(trips[0]).toMatchObject({
+      state: 'assigned',
+      driverId: replacement.id,
+      arrivedAt: null,
+      waitingStartedAt: null,
+    });
+  });
+
+  it('takes the trip from the replaced driver', async () => {
+    const { driver, tripId } = await createRide(server);
+    await assignDriver(dispatcher, tripId, await createDriver(server), { replaces: driver.id });
+    await expect(setTripState(driver, tripId, 'en_route')).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('stops flagging equipment that the dispatcher knowingly overrides', async () => {
+    const order = await createOrder(passenger, { wishes: [CHILD_SEAT] });
+    const { customReasons } = await assignDriver(dispatcher, order.trips[0].id, await createDriver(server), {
+      overriddenWishIds: [order.wishes[0].id],
+    });
+    expect(customReasons).toEqual([]);
+  });
+
+  it('ranks a driver who fits above one who lacks a seat, and a booked driver last', async () => {
+    const createNamedDriver = (childSeats) => createDriver(server, { name: 'Фёдор Орлов', childSeats });
+    const drivers = {
+      booked: await createNamedDriver({ 1: 1 }),
+      lacking: await createNamedDriver({ 2: 1 }),
+      fitting: await createNamedDriver({ 1: 1 }),
+    };
+    const otherRide = await createRide(server, { driver: drivers.booked });
+    const order = await createOrder(passenger, { wishes: [CHILD_SEAT] });
+
+    const candidates = await dispatcher.api.request('GET /dispatch/trips/:id/drivers', {
+      params: { id: order.trips[0].id },
+      query: { q: 'орлов федор' },
+    });
+
+    expect(candidates).toMatchObject([
+      { id: drivers.fitting.id, unmetWishIds: [] },
+      { id: drivers.lacking.id, unmetWishIds: [order.wishes[0].id] },
+      { id: drivers.booked.id, conflict: { orderNumber: otherRide.order.number } },
+    ]);
+  });
+});
+
+describe('naming a nanny', () => {
+  const createNanny = () =>
+    dispatcher.api.request('POST /dispatch/nannies', { body: { name: 'Вера', phone: generatePhone() } });
+  const assignNanny = (id, nanny) =>
+    dispatcher.api.request('POST /dispatch/trips/:id/nanny', { params: { id }, body: { nannyId: nanny.id } });
+
+  it('gives a nanny only one of two overlapping trips', async () => {
+    const tripIds = [
+      await createTripId({ wishes: NANNY_WISHES }),
+      await createTripId({ wishes: NANNY_WISHES }),
+    ];
+    const nanny = await createNanny();
+    expect(await collectOutcomes(tripIds.map((tripId) => assignNanny(tripId, nanny)))).toEqual([
+      'nanny_busy',
+      'ok',
+    ]);
+  });
+
+  it('frees the nanny when the wish is removed', async () => {
+    const order = await createOrder(passenger, { wishes: NANNY_WISHES });
+    await assignNanny(order.trips[0].id, await createNanny());
+    expect((await putWishes(passenger, order.id, [CHILD_SEAT])).trips[0].nanny).toBeNull();
+  });
+
+  it('returns the order to dispatch when its nanny is blocked', async () => {
+    const order = await createOrder(passenger, { wishes: NANNY_WISHES });
+    const nanny = await createNanny();
+    await assignNanny(order.trips[0].id, nanny);
+    await dispatcher.api.request('PATCH /dispatch/nannies/:id', {
+      params: { id: nanny.id },
+      body: { isBlocked: true },
+    });
+    expect((await getDispatchOrder(dispatcher, order.id)).customReasons).toEqual(['nanny_needed']);
+  });
+});

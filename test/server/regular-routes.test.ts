@@ -1,0 +1,199 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { addCalendarDays, createMoscowInstant, getIsoWeekday, getMoscowDate } from '@/domain/moscow-time';
+import { regularRidesJob } from '@/server/regular-routes/jobs';
+import { assignDriver, createEmployee, getDispatchOrder, NANNY_WISHES } from './support/order-actions';
+import { createRide } from './support/orders';
+import { PLACES } from './support/places';
+import { setUpServer } from './support/set-up-server';
+import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
+
+const server = setUpServer();
+const today = getMoscowDate(new Date());
+const sunday = addCalendarDays(today, 14 - getIsoWeekday(today));
+const [monday, tuesday, wednesday] = [1, 2, 3].map((dayCount) => addCalendarDays(sunday, dayCount));
+let passenger, dispatcher, driver;
+
+beforeEach(async () => {
+  server.clock.set(createMoscowInstant(sunday, '12:00'));
+  passenger = await createPassenger(server);
+  dispatcher = await createDispatcher(server);
+  driver = await createDriver(server);
+});
+
+const requestRoute = (overrides) =>
+  passenger.api.request('POST /route-requests', {
+    headers: {},
+    body: {
+      origin: PLACES.tverskaya,
+      dest: PLACES.arbat,
+      weekdays: [1, 2, 3],
+      time: '08:00',
+      permanentDriver: true,
+      class: 'business',
+      ...overrides,
+    },
+  });
+const activateRoute = ({ id }, body = { driverId: driver.id }) =>
+  dispatcher.api.request('POST /dispatch/route-requests/:id/activate', { params: { id }, body });
+const createActiveRoute = async (overrides) => activateRoute(await requestRoute(overrides));
+const runRidesJob = () => regularRidesJob.run(server.context, {});
+const listUpcomingOrders = async () =>
+  (await passenger.api.request('GET /orders', { query: { scope: 'upcoming' } })).items;
+const listUpcomingDates = async () =>
+  (await listUpcomingOrders()).map((order) => getMoscowDate(order.scheduledAt));
+const listNoticeKinds = async (user) =>
+  (await user.api.request('GET /notices', { query: {} })).items.map((notice) => notice.kind);
+
+describe('activation', () => {
+  it('orders a week of approved rides, assigned to the permanent driver', async () => {
+    await createActiveRoute({ wishes: [{ code: 'elderly_help' }] });
+    expect(await listUpcomingOrders()).toMatchObject(
+      Array(3).fill({ state: 'confirmed', trips: [{ state: 'assigned', driverId: driver.id }] }),
+    );
+  });
+
+  it("runs a Monday 00:30 route on Moscow's Monday", async () => {
+    await createActiveRoute({ weekdays: [1], time: '00:30' });
+    expect((await listUpcomingOrders()).map((order) => order.scheduledAt)).toEqual([
+      `${sunday}T21:30:00.000Z`,
+    ]);
+  });
+
+  it('names the same nanny on every ride', async () => {
+    const nanny = await dispatcher.api.request('POST /dispatch/nannies', {
+      body: { name: 'Вера', phone: generatePhone() },
+    });
+    const { rides } = await activateRoute(await requestRoute({ wishes: NANNY_WISHES }), {
+      driverId: driver.id,
+      nannyId: nanny.id,
+    });
+    const orders = await Promise.all(rides.map((ride) => getDispatchOrder(dispatcher, ride.order.id)));
+    expect(orders.map((order) => order.trips[0].nanny.id)).toEqual(Array(3).fill(nanny.id));
+  });
+
+  it('refuses a second Monday 08:00 route for the same driver, naming the first', async () => {
+    const { number } = await createActiveRoute({ weekdays: [1] });
+    await expect(createActiveRoute({ weekdays: [1] })).rejects.toMatchObject({
+      code: 'driver_route_conflict',
+      details: { routeNumber: number },
+    });
+  });
+
+  it('refuses a driver whose pre-order next month overlaps, naming the order', async () => {
+    const scheduledAt = createMoscowInstant(addCalendarDays(monday, 28), '08:10').toISOString();
+    const { order } = await createRide(server, { driver, order: { scheduledAt } });
+    await expect(createActiveRoute()).rejects.toMatchObject({
+      code: 'driver_busy',
+      details: { orderNumber: order.number },
+    });
+  });
+
+  it('keeps the permanent driver from a pre-order that overlaps a ride next month', async () => {
+    await createActiveRoute();
+    const scheduledAt = createMoscowInstant(addCalendarDays(monday, 28), '08:10').toISOString();
+    await expect(createRide(server, { driver, order: { scheduledAt } })).rejects.toMatchObject({
+      code: 'driver_route_conflict',
+    });
+  });
+
+  it('requires a driver when a permanent one was asked for', async () => {
+    await expect(activateRoute(await requestRoute(), {})).rejects.toMatchObject({
+      fields: { driverId: 'required' },
+    });
+  });
+
+  it('requires a price when the route leaves the service area', async () => {
+    await expect(createActiveRoute({ dest: PLACES.tver })).rejects.toMatchObject({
+      fields: { price: 'required' },
+    });
+  });
+
+  it('moves coming rides to a new permanent driver', async () => {
+    const newDriver = await createDriver(server);
+    const { rides } = await activateRoute(await createActiveRoute(), { driverId: newDriver.id });
+    expect(rides.map((ride) => ride.order.driverId)).toEqual(Array(3).fill(newDriver.id));
+  });
+});
+
+describe('the rides job', () => {
+  it('makes one order per date however often it runs', async () => {
+    await createActiveRoute({ weekdays: [1] });
+    server.clock.advance({ days: 1 });
+    await Promise.all([runRidesJob(), runRidesJob(), runRidesJob()]);
+    expect(await listUpcomingDates()).toEqual([monday, addCalendarDays(monday, 7)]);
+  });
+
+  it('leaves a ride to dispatch when the permanent driver is blocked', async () => {
+    const { rides } = await createActiveRoute();
+    await dispatcher.api.request('PATCH /dispatch/drivers/:id', {
+      params: { id: driver.id },
+      body: { isBlocked: true },
+    });
+    const order = await getDispatchOrder(dispatcher, rides[0].order.id);
+    expect(order.customReasons).toEqual(['requested_driver']);
+
+    const { events } = await assignDriver(dispatcher, order.trips[0].id, await createDriver(server));
+
+    expect(events.at(-1).details.isSubstitute).toBe(true);
+  });
+
+  it("reports a ride over the company's limit once, to the passenger and to dispatch", async () => {
+    const company = await dispatcher.api.request('POST /dispatch/companies', {
+      body: { name: 'Вектор', monthlyLimit: 100 },
+    });
+    passenger = await createEmployee(server, company);
+    const { rides } = await createActiveRoute({
+      weekdays: [1],
+      paymentMethodId: passenger.corporateMethodId,
+    });
+    await runRidesJob();
+
+    expect(rides).toMatchObject([{ status: 'failed', failureReason: 'corporate_limit_exceeded' }]);
+    for (const user of [passenger, dispatcher]) {
+      expect((await listNoticeKinds(user)).filter((kind) => kind === 'route_ride_failed')).toHaveLength(1);
+    }
+  });
+});
+
+describe('the passenger', () => {
+  const setSkipped = ({ id }, date, isSkipped) =>
+    passenger.api.request('PUT /route-requests/:id/rides/:date', {
+      params: { id, date },
+      body: { isSkipped },
+    });
+  const setPause = ({ id }, pause) =>
+    passenger.api.request('PUT /route-requests/:id/pause', { params: { id }, body: { pause } });
+
+  it('skips a day, which the job does not order again', async () => {
+    await setSkipped(await createActiveRoute(), tuesday, true);
+    await runRidesJob();
+    expect(await listUpcomingDates()).toEqual([monday, wednesday]);
+  });
+
+  it('restores a skipped day', async () => {
+    const route = await createActiveRoute();
+    await setSkipped(route, tuesday, true);
+    await setSkipped(route, tuesday, false);
+    expect(await listUpcomingDates()).toEqual([monday, tuesday, wednesday]);
+  });
+
+  it('pauses a range of dates', async () => {
+    await setPause(await createActiveRoute(), { startDate: monday, endDate: tuesday });
+    await runRidesJob();
+    expect(await listUpcomingDates()).toEqual([wednesday]);
+  });
+
+  it('resumes a paused route', async () => {
+    const route = await createActiveRoute();
+    await setPause(route, { startDate: monday, endDate: tuesday });
+    await setPause(route, null);
+    expect(await listUpcomingDates()).toEqual([monday, tuesday, wednesday]);
+  });
+
+  it('ends the route and its coming rides', async () => {
+    const { id } = await createActiveRoute();
+    await passenger.api.request('POST /route-requests/:id/end', { params: { id } });
+    await runRidesJob();
+    expect(await listUpcomingDates()).toEqual([]);
+  });
+});
