@@ -1,9 +1,11 @@
 import { validateInput, type ValidationResult } from '@/domain/contracts/field-errors';
 import { orderRequestSchema, type OrderRequest } from '@/domain/contracts/order-request';
+import type { Quote } from '@/domain/contracts/orders';
 import type { PaymentMethod } from '@/domain/contracts/payment-methods';
 import type { WishRequest } from '@/domain/contracts/wish';
 import { isAtAirport } from '@/domain/airports';
 import type { ServiceClass } from '@/domain/enums';
+import { calculateEstimate } from '@/domain/fare';
 import { getMinutesBetween } from '@/domain/moscow-time';
 import { findScheduleError } from '@/domain/schedule';
 import { getAvailableWishCodes } from '@/domain/wishes';
@@ -17,6 +19,15 @@ export function filterWishesForClass(
   serviceClass: ServiceClass,
 ): WishRequest[] {
   return wishes.filter((wish) => getAvailableWishCodes(serviceClass).includes(wish.code));
+}
+
+/** The price of one car of `serviceClass`, with those of `wishes` that the class offers. */
+export function estimateClassFare(
+  quote: Quote,
+  serviceClass: ServiceClass,
+  wishes: readonly WishRequest[],
+): number {
+  return calculateEstimate(quote.tariffs[serviceClass], quote, filterWishesForClass(wishes, serviceClass));
 }
 
 export function isDraftInServiceArea({ origin, destination }: OrderDraft): boolean {
@@ -58,38 +69,31 @@ function toRequestInput(draft: OrderDraft, paymentMethod: PaymentMethod | undefi
   };
 }
 
-function findRetriedAttempt(
-  { lastAttempt, scheduledAt }: OrderDraft,
-  content: string,
+export function createOrderAttempt(request: OrderRequest, idempotencyKey: string, now: Date): OrderAttempt {
+  return { idempotencyKey, content: JSON.stringify(request), sentAt: now.toISOString() };
+}
+
+/** Returns the draft's last attempt if `request` repeats it, so that its idempotency key is sent again. */
+export function findRetriedAttempt(
+  { lastAttempt }: OrderDraft,
+  request: OrderRequest,
   now: Date,
 ): OrderAttempt | null {
-  if (lastAttempt?.content !== content) return null;
-  const isExpired = scheduledAt === null && getMinutesBetween(lastAttempt.sentAt, now) > RETRY_WINDOW_MINUTES;
+  if (lastAttempt?.content !== JSON.stringify(request)) return null;
+  const isExpired = !request.scheduledAt && getMinutesBetween(lastAttempt.sentAt, now) > RETRY_WINDOW_MINUTES;
   return isExpired ? null : lastAttempt;
 }
 
-interface PrepareOptions {
-  paymentMethod: PaymentMethod | undefined;
-  now: Date;
-  /** Used unless the draft's content was already sent. */
-  newIdempotencyKey: string;
-}
-
-/** Validates `draft` and returns its request with the attempt whose idempotency key must be sent. */
-export function prepareOrderRequest(
+export function validateOrderDraft(
   draft: OrderDraft,
-  { paymentMethod, now, newIdempotencyKey }: PrepareOptions,
-): ValidationResult<{ request: OrderRequest; attempt: OrderAttempt }> {
+  paymentMethod: PaymentMethod | undefined,
+  now: Date,
+): ValidationResult<OrderRequest> {
   const result = validateInput(orderRequestSchema, toRequestInput(draft, paymentMethod));
-  const scheduleError = findScheduleError(draft.scheduledAt, isDraftInServiceArea(draft), now);
-  const scheduleFields = scheduleError && { scheduledAt: scheduleError };
-  if (!result.success) return { success: false, fields: { ...result.fields, ...scheduleFields } };
-
-  const content = JSON.stringify(result.data);
-  const retriedAttempt = findRetriedAttempt(draft, content, now);
   // A retry is sent even if its time is now too close, because the first attempt may have made the order.
-  if (scheduleFields && !retriedAttempt) return { success: false, fields: scheduleFields };
+  if (result.success && findRetriedAttempt(draft, result.data, now)) return result;
 
-  const attempt = retriedAttempt ?? { idempotencyKey: newIdempotencyKey, content, sentAt: now.toISOString() };
-  return { success: true, data: { request: result.data, attempt } };
+  const scheduleError = findScheduleError(draft.scheduledAt, isDraftInServiceArea(draft), now);
+  if (!scheduleError) return result;
+  return { success: false, fields: { ...(result.success ? {} : result.fields), scheduledAt: scheduleError } };
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, shadows, space } from '@/constants/theme';
 import { FadeIn } from './FadeIn';
+import { EnterKeyContext } from './Form';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
@@ -57,7 +58,8 @@ export function Overlay({ label, placement, maxWidth, fullHeight, onClose, child
               { maxWidth },
             ]}
           >
-            {children}
+            {/* Enter in an overlay's field must not submit the form underneath. */}
+            <EnterKeyContext value={undefined}>{children}</EnterKeyContext>
           </FadeIn>
         </View>
       </KeyboardAvoidingView>

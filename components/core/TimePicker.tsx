@@ -4,7 +4,7 @@ import { FieldError } from './FieldError';
 import { Select } from './Select';
 import { Column, Row } from './Stack';
 
-export const MINUTE_STEP = 5;
+const MINUTE_STEP = 5;
 
 function createOptions(count: number, step: number) {
   return Array.from({ length: count }, (_, index) => {

@@ -29,7 +29,7 @@ export function WishList({ wishes, confirmedWishIds = [] }: WishListProps) {
             role="listitem"
             align={details || isConfirmed ? 'flex-start' : 'center'}
           >
-            <IconTile icon={WISH_ICONS[wish.code]} tone={isConfirmed ? 'success' : 'gold'} size={40} />
+            <IconTile icon={WISH_ICONS[wish.code]} tone={isConfirmed ? 'success' : 'gold'} />
             <Column fill gap="xxs">
               <Text>{getWishTitle(wish)}</Text>
               {details ? (

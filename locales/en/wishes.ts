@@ -1,5 +1,9 @@
 export const wishes = {
   title: 'Wishes',
+  add: 'Add wishes',
+  edit: 'Edit wishes',
+  examples: 'Child seat, nanny, pet, luggage',
+  deliveryExamples: 'More boxes, a preferred driver',
   free: 'Free',
   confirmed: 'Confirmed by the driver',
   unitPrice: { child_seat: '{{price}} per seat', luggage: '{{price}} per bag' },

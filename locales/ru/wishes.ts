@@ -1,5 +1,9 @@
 export const wishes = {
   title: 'Пожелания',
+  add: 'Добавить пожелания',
+  edit: 'Изменить пожелания',
+  examples: 'Детское кресло, няня, питомец, багаж',
+  deliveryExamples: 'Больше коробок, свой водитель',
   free: 'Бесплатно',
   confirmed: 'Подтверждено водителем',
   unitPrice: { child_seat: '{{price}} за кресло', luggage: '{{price}} за место' },

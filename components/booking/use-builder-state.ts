@@ -1,0 +1,55 @@
+import type { PaymentMethod } from '@/domain/contracts/payment-methods';
+import { MINUTE_MS } from '@/domain/moscow-time';
+import { useQuote } from '@/hooks/quotes';
+import { useTariffs } from '@/hooks/tariffs';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useNow } from '@/hooks/use-now';
+import { getFieldErrors } from '@/lib/api-error';
+import type { OrderDraft } from '@/lib/order-draft';
+import { estimateClassFare, findPaymentMethod, isDraftInServiceArea } from '@/lib/order-request';
+import { getDefaultPickupTime } from './pickup-time';
+import { useOrderSubmission, type SubmitOrder } from './use-order-submission';
+
+export interface BuilderInput {
+  draft: OrderDraft;
+  onChange: (changes: Partial<OrderDraft>) => void;
+  paymentMethods: readonly PaymentMethod[];
+  onSubmit: SubmitOrder;
+}
+
+/** Derives the price, the payment method and the errors of a draft. */
+export function useBuilderState({ draft: storedDraft, onChange, paymentMethods, onSubmit }: BuilderInput) {
+  const { getFieldErrorText } = useErrorText();
+  const now = useNow(MINUTE_MS);
+  const isInServiceArea = isDraftInServiceArea(storedDraft);
+  // The forced pre-order is derived, so a route that returns into the service area is immediate again.
+  const draft =
+    isInServiceArea || storedDraft.scheduledAt
+      ? storedDraft
+      : { ...storedDraft, scheduledAt: getDefaultPickupTime(now) };
+
+  const quoteQuery = useQuote(draft.origin, draft.destination);
+  const quote = quoteQuery.data;
+  const currentTariff = useTariffs().data?.find((tariff) => tariff.class === draft.serviceClass);
+  const tariff = quote?.tariffs[draft.serviceClass] ?? currentTariff;
+  const estimate = quote && estimateClassFare(quote, draft.serviceClass, draft.wishes);
+  const paymentMethod = findPaymentMethod(paymentMethods, draft.paymentMethodId);
+  const submission = useOrderSubmission({
+    draft,
+    paymentMethod,
+    estimate,
+    onChange,
+    onSubmit,
+    refetchQuote: quoteQuery.refetch,
+  });
+
+  /** Includes nested paths, so `wishes` also reports `wishes.0.driverId`. */
+  function getFieldError(path: string): string | undefined {
+    const errors = Object.entries({ ...getFieldErrors(quoteQuery.error), ...submission.fieldErrors });
+    return getFieldErrorText(
+      errors.find(([errorPath]) => errorPath === path || errorPath.startsWith(`${path}.`))?.[1],
+    );
+  }
+
+  return { draft, isInServiceArea, quoteQuery, tariff, estimate, paymentMethod, submission, getFieldError };
+}
