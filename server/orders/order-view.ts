@@ -1,19 +1,12 @@
 import type { Order, Trip } from '@/domain/contracts/order';
 import { getEtaMinutes } from '@/domain/eta';
 import { isOrderOpen } from '@/domain/order-state';
-import { isPostTripAccessExpired, isTripActive } from '@/domain/trip-state';
+import { isPostTripAccessExpired } from '@/domain/trip-state';
 import type { ServerContext } from '@/server/context';
 import { getTrackingUrl, isPaymentUnavailable, type OrderRecord, type TripRecord } from './order-record';
 
-/** A fix from the driver's previous trip would reveal where another passenger went. */
-export function getTripPosition(positions: ServerContext['positions'], trip: TripRecord) {
-  if (trip.driverId === null || !isTripActive(trip.state)) return undefined;
-  const position = positions.getLatest(trip.driverId);
-  return position?.tripId === trip.id || position?.tripId === null ? position : undefined;
-}
-
 export function toTripView(context: ServerContext, order: OrderRecord, trip: TripRecord): Trip {
-  const position = getTripPosition(context.positions, trip);
+  const position = context.positions.getTripPosition(trip);
   return {
     id: trip.id,
     orderId: trip.orderId,

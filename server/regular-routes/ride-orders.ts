@@ -83,8 +83,6 @@ async function createRideOrder({ context, tx, route }: RouteEdit, date: string):
     regularRoute: route,
   });
   const order = await submitOrderInTransaction(context, tx, { order: newOrder, actor: null });
-  if (order)
-    await updateOrderInTransaction(context, tx, order.id, null, (edit) => assignRouteStaff(edit, route));
   return order?.id ?? null;
 }
 
@@ -133,7 +131,12 @@ export async function orderMissingRides(edit: RouteEdit): Promise<void> {
 
   for (const date of listMissingRideDates(route, rides, now)) {
     const outcome = await tryOrderRide(edit, date);
+    // Saved first: a date with no row counts as a conflicting ride of this very route.
     await saveRide(edit, date, outcome);
+    if (outcome.orderId)
+      await updateOrderInTransaction(context, tx, outcome.orderId, null, (orderEdit) =>
+        assignRouteStaff(orderEdit, route),
+      );
     if (outcome.failureReason)
       await notifyRouteRideFailed(context, tx, route.id, date, outcome.failureReason);
   }
