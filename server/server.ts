@@ -1,6 +1,8 @@
 import { createServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
+import type { Hono } from 'hono';
 import type { Logger } from 'pino';
+import { startAutoAssign } from './auto-assign/scheduler';
 import { connectClusterBus } from './cluster/bus';
 import type { Config } from './config';
 import type { ServerContext } from './context';
@@ -13,6 +15,7 @@ import { createHttpApp } from './http/app';
 import { closeHttpServer, listenOnAddress } from './http/listener';
 import { startJobWorker } from './jobs/worker';
 import { createLogger } from './logger';
+import { createPlaceCatalog } from './places/place-catalog';
 import { createDriverStatusCache } from './positions/driver-status';
 import { PositionStore } from './positions/position-store';
 import { createRealtimePublisher } from './realtime/publisher';
@@ -31,6 +34,8 @@ export interface ServerOptions {
   now?: () => Date;
   /** The exported web app. Without it, only the API and the sockets are served. */
   webDirectory?: string;
+  /** Routes that the entry point serves on the same port. */
+  extraRoutes?: Hono;
   /** Whether this server runs queued jobs and auto-assignment. Defaults to true. */
   runsBackgroundWork?: boolean;
 }
@@ -72,6 +77,7 @@ async function createContext(options: ServerOptions): Promise<ServerContext> {
     router: options.router ?? createRoadRouter({ valhallaUrl: config.valhallaUrl, logger }),
     sessions: createSessionStore(core),
     tariffs: createTariffCache(core),
+    places: createPlaceCatalog(core, logger),
     positions,
     driverStatuses: createDriverStatusCache(core),
     realtime: createRealtimePublisher({ bus, positions }),
@@ -80,14 +86,17 @@ async function createContext(options: ServerOptions): Promise<ServerContext> {
 
 /** Migrates the database, then serves the API, the sockets and the web app on one port. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { config, webDirectory, runsBackgroundWork = true } = options;
+  const { config, webDirectory, extraRoutes, runsBackgroundWork = true } = options;
   await migrateDatabase(config.databaseUrl);
   const context = await createContext(options);
+  await context.places.getIndex();
 
-  const httpServer = createServer(getRequestListener(createHttpApp(context, webDirectory).fetch));
+  const app = createHttpApp(context, webDirectory);
+  if (extraRoutes) app.route('/', extraRoutes);
+  const httpServer = createServer(getRequestListener(app.fetch));
   const stopRealtime = await startRealtime(context, httpServer);
   const port = await listenOnAddress(httpServer, config);
-  const backgroundStops = runsBackgroundWork ? [await startJobWorker(context)] : [];
+  const backgroundStops = runsBackgroundWork ? [await startJobWorker(context), startAutoAssign(context)] : [];
   context.logger.info({ host: config.host, port }, 'Server listening');
 
   return {
