@@ -27,6 +27,7 @@ async function buildServer() {
     target: 'node20',
     format: 'esm',
     charset: 'utf8',
+    sourcemap: true,
     logLevel: 'info',
   });
 }
