@@ -1,0 +1,1 @@
+export { CompaniesConsole as default } from '@/components/companies/CompaniesConsole';

@@ -1,0 +1,1 @@
+export { FeedbackConsole as default } from '@/components/feedback/FeedbackConsole';

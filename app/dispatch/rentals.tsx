@@ -1,0 +1,1 @@
+export { RentalsConsole as default } from '@/components/rentals/RentalsConsole';

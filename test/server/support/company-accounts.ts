@@ -1,0 +1,22 @@
+import type { Company, NewCompany } from '@/domain/contracts/companies';
+import type { TestServer } from './test-server';
+import { createDispatcher, createPassenger, type TestUser } from './users';
+
+export function linkCompany(passenger: TestUser, companyCode: string) {
+  return passenger.api.request('POST /payment-methods', { body: { kind: 'corporate', companyCode } });
+}
+
+export async function createEmployee(server: TestServer, company: Company, name?: string) {
+  const passenger = await createPassenger(server, { name });
+  const method = await linkCompany(passenger, company.code);
+  return { ...passenger, corporateMethodId: method.id };
+}
+
+/** A company with one employee, and the dispatcher who created it. */
+export async function createCompanyAccount(server: TestServer, overrides: Partial<NewCompany> = {}) {
+  const dispatcher = await createDispatcher(server);
+  const company = await dispatcher.api.request('POST /dispatch/companies', {
+    body: { name: 'ООО «Северный мост»', ...overrides },
+  });
+  return { dispatcher, company, employee: await createEmployee(server, company) };
+}
