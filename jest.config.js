@@ -3,6 +3,7 @@ function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
