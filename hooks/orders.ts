@@ -5,6 +5,7 @@ import type { WishRequest } from '@/domain/contracts/wish';
 import type { Purpose } from '@/domain/enums';
 import { isOrderOpen } from '@/domain/order-state';
 import type { Api } from '@/lib/api';
+import { CURSOR_PAGING } from '@/lib/paging';
 import { useServices } from '@/lib/services';
 
 export type OrderScope = 'upcoming' | 'past';
@@ -43,8 +44,7 @@ export function useOrderList(scope: OrderScope, purpose?: Purpose) {
     queryKey: orderKeys.list(scope, purpose),
     queryFn: ({ pageParam }) =>
       api.request('GET /orders', { query: { scope, purpose, cursor: pageParam, limit: PAGE_SIZE } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
+    ...CURSOR_PAGING,
     refetchInterval: ({ state }) =>
       scope === 'upcoming' && state.data?.pages[0]?.items.length ? BACKSTOP_POLL_INTERVAL_MS : false,
   });

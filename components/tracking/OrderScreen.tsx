@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/core/Card';
+import { EmptyState } from '@/components/core/EmptyState';
+import { Header, navigateBack } from '@/components/core/Header';
+import { IconButton } from '@/components/core/IconButton';
+import { QueryState } from '@/components/core/QueryState';
+import { Screen } from '@/components/core/Screen';
+import { Section } from '@/components/core/Section';
+import { SkeletonList } from '@/components/core/Skeleton';
+import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
+import { PaymentSheet } from '@/components/trips/PaymentSheet';
+import { PriceSection } from '@/components/trips/PriceSection';
+import { ReorderButtons } from '@/components/trips/ReorderButtons';
+import type { Order } from '@/domain/contracts/order';
+import { isOrderOpen } from '@/domain/order-state';
+import { useOrder } from '@/hooks/orders';
+import { useShareText } from '@/hooks/use-share-text';
+import { hasErrorCode } from '@/lib/api-error';
+import { CancelButton } from './CancelButton';
+import { OrderAlerts } from './OrderAlerts';
+import { OrderCars } from './OrderCars';
+import { OrderFacts } from './OrderFacts';
+import { RideLayout } from './RideLayout';
+import { getWording } from './status-appearance';
+import { TripTimeline } from './TripTimeline';
+import { WishesSection } from './WishesSection';
+
+function ShareLinkButton({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const shareText = useShareText();
+  if (!order.trackingUrl || !isOrderOpen(order.state)) return null;
+  const text = t(`tracking.${getWording(order.class)}.shareText`, { url: order.trackingUrl });
+  return (
+    <IconButton
+      icon="share"
+      variant="floating"
+      label={t('tracking.share')}
+      onPress={() => shareText(text, t('tracking.linkCopied'))}
+    />
+  );
+}
+
+function OrderDetails({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const [isChangingPayment, setIsChangingPayment] = useState(false);
+  const onlyTrip = order.trips.length === 1 ? order.trips[0] : undefined;
+  const isOpen = isOrderOpen(order.state);
+  const openPaymentSheet = () => setIsChangingPayment(true);
+  const priceSection = <PriceSection order={order} onChangePayment={openPaymentSheet} />;
+
+  return (
+    <RideLayout
+      order={order}
+      leading={
+        <IconButton
+          icon="chevron-back"
+          variant="floating"
+          label={t('kit.back')}
+          onPress={() => navigateBack('/trips')}
+        />
+      }
+      actions={
+        <>
+          <ShareLinkButton order={order} />
+          <CallDispatcherButton variant="floating" />
+        </>
+      }
+    >
+      {(selection) => (
+        <>
+          <OrderAlerts order={order} onChangePayment={openPaymentSheet} />
+          {!isOpen && <ReorderButtons order={order} />}
+          <OrderCars order={order} {...selection} />
+          {order.state === 'completed' && priceSection}
+          <OrderFacts order={order} />
+          <WishesSection order={order} />
+          {isOpen && priceSection}
+          {onlyTrip && (
+            <Section title={t('tracking.timeline')}>
+              <Card>
+                <TripTimeline order={order} trip={onlyTrip} />
+              </Card>
+            </Section>
+          )}
+          <CancelButton order={order} />
+          {isChangingPayment && <PaymentSheet order={order} onClose={() => setIsChangingPayment(false)} />}
+        </>
+      )}
+    </RideLayout>
+  );
+}
+
+export function OrderScreen({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const query = useOrder(orderId);
+  // The key discards the map and the selected car when the route moves to another order.
+  if (query.data) return <OrderDetails key={orderId} order={query.data} />;
+
+  const isMissing = hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'validation_failed');
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('tracking.order')}
+          backTo="/trips"
+          actions={<CallDispatcherButton variant="icon" />}
+        />
+      }
+    >
+      {isMissing ? (
+        <EmptyState
+          icon="receipt"
+          title={t('tracking.missing.title')}
+          message={t('tracking.missing.message')}
+          action={{ label: t('tracking.missing.action'), onPress: () => router.dismissTo('/trips') }}
+        />
+      ) : (
+        <QueryState query={query} skeleton={<SkeletonList height={180} />}>
+          {() => null}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import { hasErrorCode } from '@/lib/api-error';
+import { useServices } from '@/lib/services';
+
+const POLL_INTERVAL_MS = 5000;
+
+/** The data is null for a link that is unknown or has expired. */
+export function useTrackedOrder(token: string) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['tracking', token],
+    queryFn: () =>
+      api.request('GET /tracking/:token', { params: { token } }).catch((error: unknown) => {
+        if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) return null;
+        throw error;
+      }),
+    refetchInterval: ({ state }) => (state.data === null ? false : POLL_INTERVAL_MS),
+  });
+}
