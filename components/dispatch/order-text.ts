@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import type { Order, Trip } from '@/domain/contracts/order';
+import type { Place } from '@/domain/contracts/place';
+import type { Wish } from '@/domain/contracts/wish';
+
+const NAMED_PLACE_KINDS: Place['kind'][] = ['airport', 'terminal', 'station', 'metro'];
+
+/** Prefers the address, because a label can be a passenger's own, such as "Home". */
+export function describePlace({ kind, label, address }: Place): string {
+  return NAMED_PLACE_KINDS.includes(kind) ? label : address.replace(/^Москва, /, '');
+}
+
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function describeClass(t: TFunction, order: Pick<Order, 'class' | 'carCount'>): string {
+  return joinDetails([
+    t(`catalog.class.${order.class}`),
+    order.carCount > 1 && t('dispatch.order.carCount', { count: order.carCount }),
+  ]);
+}
+
+export function describeTrip(t: TFunction, { number, carCount }: Order, { carNumber }: Trip): string {
+  return carCount > 1
+    ? t('dispatch.trip.subject', { number, carNumber, carCount })
+    : t('dispatch.order.title', { number });
+}
+
+function describeUnmetWish(t: TFunction, wish: Wish): string {
+  switch (wish.code) {
+    case 'child_seat':
+      return t('dispatch.lacks.child_seat', { category: wish.seatCategory });
+    case 'luggage':
+    case 'pet':
+    case 'elderly_help':
+      return t(`dispatch.lacks.${wish.code}`);
+    default:
+      return t(`catalog.wish.${wish.code}`);
+  }
+}
+
+/** Says what a car lacks for each of the order's wishes in `unmetWishIds`. */
+export function describeUnmetWishes(t: TFunction, order: Order, unmetWishIds: readonly string[]) {
+  return order.wishes
+    .filter((wish) => unmetWishIds.includes(wish.id))
+    .map((wish) => ({ id: wish.id, text: describeUnmetWish(t, wish) }));
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/core/IconButton';
+import { Column, Row } from '@/components/core/Stack';
+import { Text } from '@/components/core/Text';
+import { colors, space } from '@/constants/theme';
+import { formatPhone } from '@/domain/phone';
+import { useCallPhone } from '@/hooks/use-call-phone';
+
+interface ContactRowProps {
+  /** The person's part in the order. */
+  caption: string;
+  name?: string | null;
+  phone?: string | null;
+  actions?: ReactNode;
+}
+
+/** Shows the number as text too, for a dispatcher who dials from a desk phone. */
+export function ContactRow({ caption, name, phone, actions }: ContactRowProps) {
+  const { t } = useTranslation();
+  const callPhone = useCallPhone();
+  return (
+    <Row gap="sm">
+      <Column fill gap="xxs">
+        {name ? <Text variant="bodyStrong">{name}</Text> : null}
+        <Row wrap gap="xxs" style={styles.details}>
+          <Text variant="caption" color={colors.inkMuted}>
+            {caption}
+          </Text>
+          {phone ? (
+            <Text selectable variant="caption" color={colors.inkSecondary}>
+              {formatPhone(phone)}
+            </Text>
+          ) : null}
+        </Row>
+      </Column>
+      {actions}
+      {phone ? (
+        <IconButton
+          icon="call"
+          label={t('dispatch.order.call', { name: name || caption })}
+          onPress={() => void callPhone(phone)}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { columnGap: space.sm },
+});

@@ -1,0 +1,146 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { Divider } from '@/components/core/Divider';
+import { Section } from '@/components/core/Section';
+import { Column } from '@/components/core/Stack';
+import { Text } from '@/components/core/Text';
+import { RouteSummary } from '@/components/trips/RouteSummary';
+import { WishList } from '@/components/wishes/WishList';
+import { colors, space } from '@/constants/theme';
+import { canAmendOrder, canEditWishes } from '@/domain/order-state';
+import { useFormat } from '@/hooks/use-format';
+import { DetailRow } from '../DetailRow';
+import { joinDetails } from '../order-text';
+import type { OrderSectionProps } from './order-section-props';
+
+function EditButton({ label, onPress }: { label: string; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      size="small"
+      variant="ghost"
+      label={t('dispatch.order.edit')}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.editButton}
+    />
+  );
+}
+
+export function RouteSection({ order, onAction }: OrderSectionProps) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDistance, formatDuration } = useFormat();
+  const details = [
+    {
+      name: order.scheduledAt ? 'pickup' : 'orderedAt',
+      value: formatDateTime(order.scheduledAt ?? order.createdAt),
+    },
+    { name: 'length', value: joinDetails([formatDistance(order.km), formatDuration(order.minutes)]) },
+    { name: 'source', value: order.routeRequestId && t('dispatch.queue.regularRide') },
+    { name: 'transferNumber', value: order.transferNumber },
+    { name: 'cargo', value: order.delivery?.cargo },
+    { name: 'note', value: order.note },
+  ] as const;
+
+  return (
+    <Section
+      title={t('dispatch.order.route')}
+      action={
+        canAmendOrder(order.trips) && (
+          <EditButton label={t('dispatch.order.editRoute')} onPress={() => onAction({ kind: 'amend' })} />
+        )
+      }
+    >
+      <Card>
+        <RouteSummary origin={order.originPlace} destination={order.destPlace} />
+        <Divider />
+        <Column gap="sm">
+          {details.map(({ name, value }) =>
+            value ? <DetailRow key={name} label={t(`dispatch.order.${name}`)} value={value} /> : null,
+          )}
+        </Column>
+      </Card>
+    </Section>
+  );
+}
+
+export function WishesSection({ order, onAction }: OrderSectionProps) {
+  const { t } = useTranslation();
+  const isEditable = canEditWishes(order.trips);
+  if (order.wishes.length === 0 && !isEditable) return null;
+
+  const trips = order.trips.filter((trip) => trip.state !== 'cancelled');
+  const confirmedWishIds = trips[0]?.confirmedWishIds.filter((id) =>
+    trips.every((trip) => trip.confirmedWishIds.includes(id)),
+  );
+  return (
+    <Section
+      title={t('dispatch.order.wishes')}
+      action={
+        isEditable && (
+          <EditButton
+            label={t('dispatch.order.editWishes')}
+            onPress={() => onAction({ kind: 'editWishes' })}
+          />
+        )
+      }
+    >
+      <Card>
+        {order.wishes.length > 0 ? (
+          <WishList wishes={order.wishes} confirmedWishIds={confirmedWishIds} />
+        ) : (
+          <Text variant="caption" color={colors.inkMuted}>
+            {t('dispatch.order.noWishes')}
+          </Text>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function PaymentSection({ order, onAction }: OrderSectionProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { kind, cardLast4, companyName } = order.payment;
+  const isEditable = canAmendOrder(order.trips) && order.passenger !== null;
+  const price = formatMoney(order.estimate);
+
+  return (
+    <Section
+      title={t('dispatch.order.payment')}
+      action={
+        isEditable && (
+          <EditButton
+            label={t('dispatch.order.editPayment')}
+            onPress={() => onAction({ kind: 'editPayment' })}
+          />
+        )
+      }
+    >
+      <Card>
+        <Column gap="sm">
+          <DetailRow
+            label={t('dispatch.order.paymentMethod')}
+            value={joinDetails([t(`catalog.paymentKind.${kind}`), cardLast4, companyName])}
+          />
+          {order.costCenter ? (
+            <DetailRow label={t('dispatch.order.costCenter')} value={order.costCenter} />
+          ) : null}
+          <DetailRow
+            label={t(order.isPriceApproved ? 'dispatch.order.approvedPrice' : 'dispatch.order.estimate')}
+            value={order.carCount > 1 ? t('dispatch.order.pricePerCar', { price }) : price}
+          />
+        </Column>
+        <Divider />
+        <DetailRow isTotal label={t('dispatch.order.total')} value={formatMoney(order.total)} />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Negative margins keep a full touch target without making the section's title row taller.
+  editButton: { marginVertical: -14, paddingHorizontal: space.xs },
+});
