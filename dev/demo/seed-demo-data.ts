@@ -7,6 +7,9 @@ import { seedOpenRequests, seedPastRide } from './seed-orders';
 import { seedPlaces } from './seed-places';
 
 const HISTORY_DAYS = 40;
+// Otherwise the SMS notices of the past rides would all be sent at the first start.
+const DISCARD_JOBS_SQL =
+  'SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))';
 
 /** Goes through the API of a temporary server with its clock set back, so the data obeys every rule. */
 export async function seedDemoData(config: Config): Promise<void> {
@@ -21,6 +24,7 @@ export async function seedDemoData(config: Config): Promise<void> {
     await seedPlaces(server.context.pool);
     const accounts = await seedAccounts(server);
     for (const ride of PAST_RIDES) await seedPastRide(server, clock, accounts, ride);
+    await server.context.client.query(DISCARD_JOBS_SQL);
     clock.time = new Date();
     await seedOpenRequests(accounts);
   } finally {

@@ -1,9 +1,14 @@
 import { isDatabaseUnavailable } from '@/server/db/database-errors';
 
+const MISSING_PASSWORD_MESSAGE = /^SASL: .*client password must be/;
+
 export function describeError(error: unknown): string {
   // A refused connection to a host with several addresses is an AggregateError with an empty message.
   if (error instanceof AggregateError) return describeError(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
+  const message = error instanceof Error ? error.message : String(error);
+  return MISSING_PASSWORD_MESSAGE.test(message)
+    ? 'PostgreSQL asks for a password, and none was given'
+    : message;
 }
 
 /** Runs a process entry point. A failure prints its message, without a stack trace, and exits with status 1. */
