@@ -20,7 +20,10 @@ export function recordServerTime(sample: {
   }
 }
 
-/** The current time by the server's clock. */
+export function toServerTime(phoneTimeMs: number): Date {
+  return new Date(phoneTimeMs + clockStore.getState().offsetMs);
+}
+
 export function getServerNow(): Date {
-  return new Date(Date.now() + clockStore.getState().offsetMs);
+  return toServerTime(Date.now());
 }

@@ -11,16 +11,19 @@ export interface TripActionRefusal {
   code: ApiErrorCode;
 }
 
-/** Refused taps that the driver has not been told about yet, oldest first. */
+/** The latest refusal of each order, until the driver dismisses it. */
 export const useTripActionRefusals = createAccountStore<{ refusals: TripActionRefusal[] }>(
   'trip-action-refusals',
   () => ({ refusals: [] }),
 );
 
-export function addRefusal(refusal: TripActionRefusal): void {
-  useTripActionRefusals.setState(({ refusals }) => ({ refusals: [...refusals, refusal] }));
+export function dismissRefusal(orderNumber: number): void {
+  useTripActionRefusals.setState(({ refusals }) => ({
+    refusals: refusals.filter((refusal) => refusal.orderNumber !== orderNumber),
+  }));
 }
 
-export function dismissFirstRefusal(): void {
-  useTripActionRefusals.setState(({ refusals }) => ({ refusals: refusals.slice(1) }));
+export function addRefusal(refusal: TripActionRefusal): void {
+  dismissRefusal(refusal.orderNumber);
+  useTripActionRefusals.setState(({ refusals }) => ({ refusals: [...refusals, refusal] }));
 }
