@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/core/Button';
 import { Section } from '@/components/core/Section';
-import { Text } from '@/components/core/Text';
 import { CapacityBanner } from '@/components/wishes/CapacityBanner';
-import { colors } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { Quote } from '@/domain/contracts/orders';
 import type { BookedTariff } from '@/domain/contracts/tariffs';
 import { useFormat } from '@/hooks/use-format';
@@ -25,18 +24,21 @@ export function ClassSection({ draft, onChange, quote, isQuoteLoading, tariff }:
   const { formatDistance, formatDuration } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { serviceClass, wishes } = draft;
-  const routeLength = quote && (
-    <Text
-      variant="caption"
-      color={colors.inkMuted}
-    >{`${formatDistance(quote.km)} · ${formatDuration(quote.minutes)}`}</Text>
+  const heading = t(draft.carCount > 1 ? 'booking.class.titlePerCar' : 'booking.class.title');
+  const routeLength = quote ? [formatDistance(quote.km), formatDuration(quote.minutes)] : [];
+  const aboutButton = (
+    <Button
+      variant="ghost"
+      size="small"
+      label={t('booking.class.details')}
+      accessibilityLabel={t('booking.class.about', { className: t(`catalog.class.${serviceClass}`) })}
+      onPress={() => setIsSheetOpen(true)}
+      style={styles.aboutButton}
+    />
   );
 
   return (
-    <Section
-      title={t(draft.carCount > 1 ? 'booking.class.titlePerCar' : 'booking.class.title')}
-      action={routeLength}
-    >
+    <Section title={[heading, ...routeLength].join(' · ')} action={aboutButton}>
       <ClassPicker
         value={serviceClass}
         onChange={(newClass) => onChange({ serviceClass: newClass })}
@@ -48,16 +50,6 @@ export function ClassSection({ draft, onChange, quote, isQuoteLoading, tariff }:
         wishes={filterWishesForClass(wishes, serviceClass)}
         onChooseMinivan={() => onChange({ serviceClass: 'minivan' })}
       />
-      <ListGroup>
-        <ListRow
-          icon="information-circle"
-          title={t('booking.class.about', { className: t(`catalog.class.${serviceClass}`) })}
-          subtitle={
-            tariff && t('booking.class.freeWaiting', { duration: formatDuration(tariff.freeWaitingMinutes) })
-          }
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </ListGroup>
       <ClassSheet
         visible={isSheetOpen}
         serviceClass={serviceClass}
@@ -67,3 +59,7 @@ export function ClassSection({ draft, onChange, quote, isQuoteLoading, tariff }:
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  aboutButton: { marginVertical: -space.sm, paddingHorizontal: space.xs },
+});

@@ -42,8 +42,17 @@ export function OrderBuilder({
 }: OrderBuilderProps) {
   const { t } = useTranslation();
   const [wishesSheet, setWishesSheet] = useState<{ suggestedCode?: WishCode } | null>(null);
-  const { draft, isInServiceArea, quoteQuery, tariff, estimate, paymentMethod, submission, getFieldError } =
-    useBuilderState(input);
+  const {
+    draft,
+    isInServiceArea,
+    quoteQuery,
+    tariff,
+    estimate,
+    paymentMethod,
+    paymentError,
+    submission,
+    getFieldError,
+  } = useBuilderState(input);
   const { onChange, paymentMethods } = input;
   const { serviceClass, carCount } = draft;
   const isDelivery = serviceClass === 'delivery';
@@ -89,7 +98,7 @@ export function OrderBuilder({
             methods={paymentMethods}
             value={paymentMethod?.id ?? null}
             onChange={(paymentMethodId) => onChange({ paymentMethodId })}
-            error={paymentMethod ? getFieldError('paymentMethodId') : t('booking.payment.required')}
+            error={paymentError}
             costCenter={{
               value: draft.costCenter,
               onChangeText: (costCenter) => onChange({ costCenter }),

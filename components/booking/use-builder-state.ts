@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '@/domain/contracts/payment-methods';
 import { MINUTE_MS } from '@/domain/moscow-time';
 import { useQuote } from '@/hooks/quotes';
 import { useTariffs } from '@/hooks/tariffs';
 import { useErrorText } from '@/hooks/use-error-text';
+import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
-import { getFieldErrors } from '@/lib/api-error';
+import { ApiError, getFieldErrors } from '@/lib/api-error';
 import type { OrderDraft } from '@/lib/order-draft';
 import { estimateClassFare, findPaymentMethod, isDraftInServiceArea } from '@/lib/order-request';
 import { getDefaultPickupTime } from './pickup-time';
@@ -19,6 +21,8 @@ export interface BuilderInput {
 
 /** Derives the price, the payment method and the errors of a draft. */
 export function useBuilderState({ draft: storedDraft, onChange, paymentMethods, onSubmit }: BuilderInput) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
   const { getFieldErrorText } = useErrorText();
   const now = useNow(MINUTE_MS);
   const isInServiceArea = isDraftInServiceArea(storedDraft);
@@ -51,5 +55,23 @@ export function useBuilderState({ draft: storedDraft, onChange, paymentMethods, 
     );
   }
 
-  return { draft, isInServiceArea, quoteQuery, tariff, estimate, paymentMethod, submission, getFieldError };
+  function getPaymentError(): string | undefined {
+    if (!paymentMethod) return t('booking.payment.required');
+    const remaining = submission.error instanceof ApiError ? Number(submission.error.details.remaining) : 0;
+    return remaining > 0
+      ? t('booking.payment.overLimit', { remaining: formatMoney(remaining) })
+      : getFieldError('paymentMethodId');
+  }
+
+  return {
+    draft,
+    isInServiceArea,
+    quoteQuery,
+    tariff,
+    estimate,
+    paymentMethod,
+    paymentError: getPaymentError(),
+    submission,
+    getFieldError,
+  };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, layout, radii, space } from '@/constants/theme';
 import { FieldError } from './FieldError';
+import { useScrollAboveKeyboard } from './ScrollArea';
 import { Text } from './Text';
 
 export interface FieldFrameProps {
@@ -23,8 +24,9 @@ export function FieldFrame({
   focused,
   children,
 }: FieldFrameProps & { focused: boolean; children: ReactNode }) {
+  const viewRef = useScrollAboveKeyboard(focused);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
         <Text aria-hidden variant="caption" color={colors.inkSecondary} style={styles.caption}>
           {label}

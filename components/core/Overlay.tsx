@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, shadows, space } from '@/constants/theme';
 import { FadeIn } from './FadeIn';
-import { EnterKeyContext } from './Form';
-import { ToastHost } from './ToastHost';
+import { ModalLayer } from './ModalLayer';
 
 interface OverlayProps {
   label: string;
@@ -15,24 +14,12 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * The modal panel behind sheets and dialogs.
- *
- * iOS presents one modal per view controller, so an overlay that opens above another must be rendered
- * inside it. The native transition is off because iOS drops a modal presented while another is closing.
- */
+/** The backdrop and panel of a sheet or a dialog. */
 export function Overlay({ label, placement, maxWidth, fullHeight, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
   const isCentered = placement === 'center';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       {/* A responder instead of a button keeps the backdrop out of the focus order. */}
       <FadeIn
         distance={0}
@@ -58,13 +45,11 @@ export function Overlay({ label, placement, maxWidth, fullHeight, onClose, child
               { maxWidth },
             ]}
           >
-            {/* Enter in an overlay's field must not submit the form underneath. */}
-            <EnterKeyContext value={undefined}>{children}</EnterKeyContext>
+            {children}
           </FadeIn>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

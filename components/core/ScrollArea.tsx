@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import {
+  Keyboard,
   Platform,
   ScrollView,
   StyleSheet,
@@ -36,7 +37,8 @@ export function ScrollArea({ contentStyle, children, ...props }: ScrollAreaProps
 
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      pendingTargets.current.push({ top: Math.max(0, top - REVEAL_MARGIN), bottom: top + height });
+      const margin = Math.min(REVEAL_MARGIN, Math.max(0, viewport.current.height - height));
+      pendingTargets.current.push({ top: Math.max(0, top - margin), bottom: top + height });
       requestAnimationFrame(scrollToFirstTarget);
     });
   }, []);
@@ -71,6 +73,20 @@ export function useScrollIntoView() {
   useEffect(() => {
     if (viewRef.current) revealView?.(viewRef.current);
   }, [revealView, submitCount]);
+  return viewRef;
+}
+
+/** Returns a ref whose view is scrolled into view while `isFocused`, once the keyboard has shrunk the area. */
+export function useScrollAboveKeyboard(isFocused: boolean) {
+  const viewRef = useRef<View>(null);
+  const revealView = useContext(RevealContext);
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (viewRef.current) revealView?.(viewRef.current);
+    });
+    return () => subscription.remove();
+  }, [revealView, isFocused]);
   return viewRef;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, shadows, space, tones } from '@/constants/theme';
@@ -11,9 +11,8 @@ import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4500;
 
-/** Draws the toast from `showToast`. The root layout mounts one, and each overlay mounts its own. */
-export function ToastHost() {
-  const hostId = useId();
+/** Draws the toast from `showToast`. The root layout mounts one, and each modal mounts its own. */
+export function ToastHost({ hostId = 'root' }: { hostId?: string }) {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 

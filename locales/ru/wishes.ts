@@ -2,7 +2,7 @@ export const wishes = {
   title: 'Пожелания',
   add: 'Добавить пожелания',
   edit: 'Изменить пожелания',
-  examples: 'Детское кресло, няня, питомец, багаж',
+  examples: 'Кресло, няня, питомец, багаж',
   deliveryExamples: 'Больше коробок, свой водитель',
   free: 'Бесплатно',
   confirmed: 'Подтверждено водителем',
@@ -23,7 +23,7 @@ export const wishes = {
     silent: 'Без музыки и разговоров.',
   },
   seat: {
-    count: 'Кресел',
+    count: 'Сколько кресел',
     category: 'Группа кресла',
     numbered: 'Кресло {{number}}',
     guide: 'Как выбрать группу',
@@ -56,7 +56,7 @@ export const wishes = {
     guideDogHint: 'Едет бесплатно',
   },
   luggage: {
-    count: 'Мест багажа',
+    count: 'Сколько мест',
     bagCount_one: '{{count}} место',
     bagCount_few: '{{count}} места',
     bagCount_many: '{{count}} мест',
