@@ -39,6 +39,8 @@ const orderEventDetailsSchema = z
     previousDriverName: z.string(),
     /** The assigned driver is not the preferred or permanent driver. */
     isSubstitute: z.boolean(),
+    /** A regular route assigned its permanent driver, rather than a dispatcher this one ride. */
+    isRouteAssignment: z.boolean(),
     nannyName: z.string(),
     estimate: z.number(),
     previousEstimate: z.number(),

@@ -126,6 +126,8 @@ export const orderSchema = orderSummarySchema.extend({
   rider: contactSchema.nullable(),
   transferNumber: z.string().nullable(),
   routeRequestId: idSchema.nullable(),
+  /** The preferred driver, or the permanent driver of a regular route. */
+  requestedDriverId: idSchema.nullable(),
   trackingUrl: z.string().nullable(),
   trips: z.array(tripSchema),
 });

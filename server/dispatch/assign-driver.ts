@@ -1,4 +1,5 @@
 import type { AssignRequest } from '@/domain/contracts/dispatch';
+import type { OrderEventDetails } from '@/domain/contracts/order-event';
 import { findUnresolvedWishes } from '@/domain/dispatch-alerts';
 import { DomainError } from '@/domain/errors';
 import { planTripPeriod } from '@/domain/schedule';
@@ -7,6 +8,8 @@ import { lockAssignableDriver } from '@/server/fleet/load-drivers';
 import { getRequestedDriverId, type OrderRecord, type TripRecord } from '@/server/orders/order-record';
 import type { OrderEdit } from '@/server/orders/update-order';
 import { assertAssigneeFree, setPlannedPeriod } from './bookings';
+
+type Assignment = AssignRequest & Pick<OrderEventDetails, 'isRouteAssignment'>;
 
 export function assertOrderApproved(order: OrderRecord): void {
   if (order.state === 'needs_dispatch')
@@ -54,7 +57,7 @@ function overrideUnmetWishes(edit: OrderEdit, trip: TripRecord, wishIds: string[
 async function changeDriver(
   { tx, order, now, addEvent }: OrderEdit,
   trip: TripRecord,
-  request: AssignRequest,
+  request: Assignment,
 ): Promise<void> {
   if ((request.replaces ?? null) !== trip.driverId) {
     const message = `replaces is ${request.replaces ?? 'absent'}, but the trip's driver is ${trip.driverId}`;
@@ -72,7 +75,12 @@ async function changeDriver(
   const isSubstitute = (getRequestedDriverId(order) ?? driver.id) !== driver.id;
   addEvent(trip.driver ? 'driver_replaced' : 'driver_assigned', {
     tripId: trip.id,
-    details: { ...getPreviousDriverDetails(trip), driverName: driver.name, isSubstitute },
+    details: {
+      ...getPreviousDriverDetails(trip),
+      driverName: driver.name,
+      isSubstitute,
+      isRouteAssignment: request.isRouteAssignment,
+    },
   });
   resetAssignment(trip);
   setPlannedPeriod(trip, period);
@@ -88,7 +96,7 @@ async function changeDriver(
  * Assigns or replaces the driver. For the trip's current driver it only records overrides, so a retry is safe.
  * When it throws a DomainError, the trip is unchanged.
  */
-export async function assignDriver(edit: OrderEdit, trip: TripRecord, request: AssignRequest): Promise<void> {
+export async function assignDriver(edit: OrderEdit, trip: TripRecord, request: Assignment): Promise<void> {
   assertTripAssignable(trip);
   assertOrderApproved(edit.order);
   if (trip.driverId !== request.driverId) await changeDriver(edit, trip, request);

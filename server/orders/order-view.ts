@@ -3,7 +3,13 @@ import { getEtaMinutes } from '@/domain/eta';
 import { isOrderOpen } from '@/domain/order-state';
 import { isPostTripAccessExpired } from '@/domain/trip-state';
 import type { ServerContext } from '@/server/context';
-import { getTrackingUrl, isPaymentUnavailable, type OrderRecord, type TripRecord } from './order-record';
+import {
+  getRequestedDriverId,
+  getTrackingUrl,
+  isPaymentUnavailable,
+  type OrderRecord,
+  type TripRecord,
+} from './order-record';
 
 export function toTripView(context: ServerContext, order: OrderRecord, trip: TripRecord): Trip {
   const position = context.positions.getTripPosition(trip);
@@ -81,6 +87,7 @@ export function toOrderView(context: ServerContext, order: OrderRecord): Order {
     total: order.total,
     currency: 'RUB',
     routeRequestId: order.routeRequestId,
+    requestedDriverId: getRequestedDriverId(order),
     trackingUrl: isOrderOpen(order.state) ? getTrackingUrl(context.config.publicUrl, order) : null,
     createdAt: order.createdAt,
     trips: order.trips.map((trip) => toTripView(context, order, trip)),

@@ -27,7 +27,7 @@ export async function saveRide({ tx, route }: RouteEdit, date: string, outcome: 
 export async function assignRouteStaff(edit: OrderEdit, route: RouteRecord): Promise<void> {
   for (const trip of edit.order.trips.filter(({ state }) => isTripPending(state))) {
     if (route.driverId && trip.driverId === null)
-      await tryAssignment(assignDriver(edit, trip, { driverId: route.driverId }));
+      await tryAssignment(assignDriver(edit, trip, { driverId: route.driverId, isRouteAssignment: true }));
     if (route.nannyId && findWish(edit.order.wishes, 'nanny'))
       await tryAssignment(assignNanny(edit, trip, route.nannyId));
   }
@@ -43,7 +43,11 @@ export async function replaceRouteDriver(
     ({ state, driverId }) => isTripPending(state) && driverId === previousDriverId,
   )) {
     if (route.driverId)
-      await assignDriver(edit, trip, { driverId: route.driverId, replaces: previousDriverId });
+      await assignDriver(edit, trip, {
+        driverId: route.driverId,
+        replaces: previousDriverId,
+        isRouteAssignment: true,
+      });
     else removeDriver(edit, trip);
   }
 }
