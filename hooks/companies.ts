@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { Company, CompanyChanges, NewCompany } from '@/domain/contracts/companies';
 import { CURSOR_PAGING } from '@/lib/paging';
 import { saveFile } from '@/lib/save-file';
@@ -12,6 +13,7 @@ import { useServices } from '@/lib/services';
 import { useSettings } from '@/store/settings';
 
 const STATEMENT_PAGE_SIZE = 50;
+const SPEND_REFETCH_INTERVAL_MS = 30_000;
 
 const companyKeys = {
   all: ['companies'],
@@ -21,9 +23,15 @@ const companyKeys = {
   statement: (id: string, month: string) => ['companies', 'statement', id, month],
 };
 
+/** Spend changes with every order, so it is refetched on focus and then polled, instead of pushed. */
+function useSpendPolling() {
+  return { subscribed: useIsFocused(), staleTime: 0, refetchInterval: SPEND_REFETCH_INTERVAL_MS };
+}
+
 export function useCompanies(searchText: string) {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...useSpendPolling(),
     queryKey: companyKeys.list(searchText),
     queryFn: ({ pageParam: cursor, signal }) =>
       api.request('GET /dispatch/companies', { query: { q: searchText, cursor }, signal }),
@@ -58,6 +66,7 @@ export function useCompanyMembers(id: string, searchText: string) {
 export function useStatement(id: string, month: string) {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...useSpendPolling(),
     queryKey: companyKeys.statement(id, month),
     queryFn: ({ pageParam: cursor }) =>
       api.request('GET /dispatch/companies/:id/statements/:month', {

@@ -5,10 +5,16 @@ import type { FieldErrors } from '@/domain/errors';
 import { getFieldErrors } from '@/lib/api-error';
 import { useErrorText } from './use-error-text';
 
+type FieldPath<Name extends string> = Name | `${Name}.${string}`;
+
 interface Failure<Values> {
   values: Values;
   fields: FieldErrors;
   error?: unknown;
+}
+
+function getValueAtPath(values: object, path: string): unknown {
+  return path.split('.').reduce<unknown>((value, key) => Object(value)[key], values);
 }
 
 /** Validates `values` with the endpoint's schema, sends them, and reports local and server errors alike. */
@@ -19,10 +25,12 @@ export function useFormSubmit<Schema extends z.ZodType, Values extends object>(
 ) {
   const { getErrorText, getFieldErrorText } = useErrorText();
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const [failure, setFailure] = useState<Failure<Values> | null>(null);
 
   async function submit(): Promise<void> {
     if (isSubmitting) return;
+    setSubmitCount(submitCount + 1);
     const result = validateInput(schema, values);
     if (!result.success) return setFailure({ values, fields: result.fields });
     setFailure(null);
@@ -33,12 +41,13 @@ export function useFormSubmit<Schema extends z.ZodType, Values extends object>(
     setIsSubmitting(false);
   }
 
-  /** A field's error clears once its value changes. */
-  function getFieldError(name: keyof Values & string): string | undefined {
-    return failure?.values[name] === values[name] ? getFieldErrorText(failure?.fields[name]) : undefined;
+  /** `path` may be dotted. A field's error clears once its value changes. */
+  function getFieldError(path: FieldPath<keyof Values & string>): string | undefined {
+    if (!failure || getValueAtPath(failure.values, path) !== getValueAtPath(values, path)) return undefined;
+    return getFieldErrorText(failure.fields[path]);
   }
 
-  const hasFieldError = Object.keys(failure?.fields ?? {}).some((name) => name in values);
+  const hasFieldError = Object.keys(failure?.fields ?? {}).some((path) => path.replace(/\..*/, '') in values);
   const formError = failure?.error && !hasFieldError ? getErrorText(failure.error) : undefined;
-  return { submit, isSubmitting, getFieldError, formError };
+  return { submit, submitCount, isSubmitting, getFieldError, formError };
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
 import { EmptyState } from '@/components/core/EmptyState';
-import { Field } from '@/components/core/Field';
 import { PagedList } from '@/components/core/PagedList';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { SearchField } from '@/components/dispatch/SearchField';
 import { colors } from '@/constants/theme';
 import type { Company } from '@/domain/contracts/companies';
 import { useCompanies } from '@/hooks/companies';
@@ -59,7 +59,7 @@ export function CompanyList({
 }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const companiesQuery = useCompanies(searchText.trim());
+  const companiesQuery = useCompanies(searchText);
 
   return (
     <PagedList
@@ -69,15 +69,10 @@ export function CompanyList({
         <CompanyCard company={company} isSelected={company.id === selectedId} onSelect={onSelect} />
       )}
       header={
-        <Field
-          hideLabel
-          icon="search"
+        <SearchField
           label={t('companies.search')}
           placeholder={t('companies.search')}
-          autoCorrect={false}
-          maxLength={100}
-          value={searchText}
-          onChangeText={setSearchText}
+          onSearch={setSearchText}
         />
       }
       empty={

@@ -4,11 +4,11 @@ import { Avatar } from '@/components/core/Avatar';
 import { Card } from '@/components/core/Card';
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
 import { EmptyState } from '@/components/core/EmptyState';
-import { Field } from '@/components/core/Field';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
 import { PagedList } from '@/components/core/PagedList';
 import { Column } from '@/components/core/Stack';
+import { SearchField } from '@/components/dispatch/SearchField';
 import { colors } from '@/constants/theme';
 import type { Company, CompanyMember } from '@/domain/contracts/companies';
 import { useCompanyMembers, useRemoveCompanyMember } from '@/hooks/companies';
@@ -48,7 +48,7 @@ export function MemberList({ company, header }: { company: Company; header: Reac
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [memberToRemove, setMemberToRemove] = useState<CompanyMember | null>(null);
-  const membersQuery = useCompanyMembers(company.id, searchText.trim());
+  const membersQuery = useCompanyMembers(company.id, searchText);
   const removeMember = useRemoveCompanyMember(company.id);
 
   async function handleRemove(member: CompanyMember) {
@@ -66,15 +66,10 @@ export function MemberList({ company, header }: { company: Company; header: Reac
           <Column gap="lg">
             {header}
             {company.memberCount > 0 && (
-              <Field
-                hideLabel
-                icon="search"
+              <SearchField
                 label={t('companies.members.search')}
                 placeholder={t('companies.members.search')}
-                autoCorrect={false}
-                maxLength={100}
-                value={searchText}
-                onChangeText={setSearchText}
+                onSearch={setSearchText}
               />
             )}
           </Column>

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { PagedList } from '@/components/core/PagedList';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { useColumnCount } from '@/components/dispatch/use-column-count';
 import type { Company } from '@/domain/contracts/companies';
 import { addCalendarDays, getMoscowMonth, getMoscowMonthRange } from '@/domain/moscow-time';
 import { useDownloadStatement, useStatement } from '@/hooks/companies';
@@ -29,6 +30,7 @@ export function StatementList({ company, header }: { company: Company; header: R
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
   const { getErrorText } = useErrorText();
+  const isWide = useColumnCount() > 1;
   const [month, setMonth] = useState(() => getMoscowMonth(getServerNow()));
   const statementQuery = useStatement(company.id, month);
   const download = useDownloadStatement(company);
@@ -46,8 +48,8 @@ export function StatementList({ company, header }: { company: Company; header: R
       header={
         <Column gap="lg">
           {header}
-          <Row wrap justify="space-between">
-            <Row gap="xs">
+          <Column style={isWide && styles.wideToolbar}>
+            <Row gap="xs" justify="space-between">
               <IconButton
                 icon="chevron-back"
                 label={t('companies.statement.previousMonth')}
@@ -69,7 +71,7 @@ export function StatementList({ company, header }: { company: Company; header: R
               loading={download.isPending}
               onPress={handleDownload}
             />
-          </Row>
+          </Column>
           {statement && <StatementTotals statement={statement} />}
         </Column>
       }
@@ -85,5 +87,6 @@ export function StatementList({ company, header }: { company: Company; header: R
 }
 
 const styles = StyleSheet.create({
+  wideToolbar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   month: { minWidth: 144 },
 });

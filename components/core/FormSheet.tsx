@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { Form } from './Form';
 import { Sheet } from './Sheet';
 
 interface FormFooterProps {
   /** The result of `useFormSubmit`. */
-  form: { submit: () => void; isSubmitting: boolean; formError?: string };
+  form: { submit: () => void; submitCount: number; isSubmitting: boolean; formError?: string };
   submitLabel: string;
   destructive?: boolean;
 }
@@ -54,7 +55,9 @@ export function FormSheet({
       footer={<FormFooter {...footerProps} />}
       onClose={hasChanges ? () => setIsDiscarding(true) : onClose}
     >
-      {children}
+      <Form submitCount={footerProps.form.submitCount} onSubmit={footerProps.form.submit}>
+        {children}
+      </Form>
       <Dialog
         destructive
         visible={isDiscarding}

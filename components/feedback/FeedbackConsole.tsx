@@ -9,8 +9,8 @@ import { Stars } from '@/components/core/Stars';
 import { Tabs } from '@/components/core/Tabs';
 import { Text } from '@/components/core/Text';
 import { ConsolePage } from '@/components/dispatch/ConsolePage';
+import { ContactRow } from '@/components/dispatch/order/ContactRow';
 import { SplitCard } from '@/components/dispatch/SplitCard';
-import { PassengerContact } from '@/components/profile/PassengerContact';
 import { colors } from '@/constants/theme';
 import type { DispatchFeedback, FeedbackQuery } from '@/domain/contracts/feedback';
 import { useFeedbackList } from '@/hooks/feedback';
@@ -29,7 +29,11 @@ const FeedbackCard = memo(function FeedbackCard({ feedback }: { feedback: Dispat
       tone={feedback.stars <= MAX_LOW_STARS ? 'warning' : undefined}
       aside={
         <>
-          <PassengerContact name={feedback.passengerName} phone={feedback.passengerPhone} />
+          <ContactRow
+            caption={t('companies.passenger')}
+            name={feedback.passengerName ?? t('companies.deletedAccount')}
+            phone={feedback.passengerPhone}
+          />
           {orderId ? (
             <Button
               size="small"

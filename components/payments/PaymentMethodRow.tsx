@@ -10,7 +10,8 @@ import { useErrorText } from '@/hooks/use-error-text';
 import { getPaymentTitle, PAYMENT_ICONS } from '@/lib/payment-text';
 import { showToast } from '@/store/toast';
 
-export function PaymentMethodRow({ method }: { method: PaymentMethod }) {
+/** A radio button for the default method, or a remove button while `isEditing`. */
+export function PaymentMethodRow({ method, isEditing }: { method: PaymentMethod; isEditing: boolean }) {
   const { t } = useTranslation();
   const { getErrorText } = useErrorText();
   const setDefault = useSetDefaultPaymentMethod();
@@ -36,10 +37,11 @@ export function PaymentMethodRow({ method }: { method: PaymentMethod }) {
             ? t('profile.payment.companyInactive')
             : t(`profile.payment.hints.${method.kind}`)
         }
-        selected={method.isDefault}
+        selected={isEditing ? undefined : method.isDefault}
         disabled={setDefault.isPending}
-        onPress={handleSelect}
+        onPress={isEditing ? undefined : handleSelect}
         actions={
+          isEditing &&
           method.kind !== 'cash' && (
             <IconButton
               icon="trash"

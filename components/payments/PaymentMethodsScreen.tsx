@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/core/Header';
+import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { QueryState } from '@/components/core/QueryState';
@@ -13,7 +14,7 @@ import { AddCardSheet } from './AddCardSheet';
 import { LinkCompanySheet } from './LinkCompanySheet';
 import { PaymentMethodRow } from './PaymentMethodRow';
 
-function PaymentMethodGroups({ methods }: { methods: PaymentMethod[] }) {
+function PaymentMethodGroups({ methods, isEditing }: { methods: PaymentMethod[]; isEditing: boolean }) {
   const { t } = useTranslation();
   const [addedKind, setAddedKind] = useState<'card' | 'corporate' | null>(null);
   const personalMethods = methods.filter((method) => method.kind !== 'corporate');
@@ -24,7 +25,7 @@ function PaymentMethodGroups({ methods }: { methods: PaymentMethod[] }) {
       <Text color={colors.inkSecondary}>{t('profile.payment.intro')}</Text>
       <ListGroup title={t('profile.payment.personal')}>
         {personalMethods.map((method) => (
-          <PaymentMethodRow key={method.id} method={method} />
+          <PaymentMethodRow key={method.id} method={method} isEditing={isEditing} />
         ))}
         <ListRow
           icon="add"
@@ -35,7 +36,7 @@ function PaymentMethodGroups({ methods }: { methods: PaymentMethod[] }) {
       </ListGroup>
       <ListGroup title={t('profile.payment.business')}>
         {corporateMethod ? (
-          <PaymentMethodRow method={corporateMethod} />
+          <PaymentMethodRow method={corporateMethod} isEditing={isEditing} />
         ) : (
           <ListRow
             icon="add"
@@ -55,9 +56,22 @@ function PaymentMethodGroups({ methods }: { methods: PaymentMethod[] }) {
 export function PaymentMethodsScreen() {
   const { t } = useTranslation();
   const methodsQuery = usePaymentMethods();
+  const [isEditing, setIsEditing] = useState(false);
+  const hasRemovableMethod = methodsQuery.data?.some((method) => method.kind !== 'cash');
+  const editButton = (isEditing || hasRemovableMethod) && (
+    <IconButton
+      icon={isEditing ? 'checkmark' : 'create'}
+      variant={isEditing ? 'primary' : 'filled'}
+      label={t(isEditing ? 'common.done' : 'profile.payment.edit')}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+
   return (
-    <Screen header={<Header title={t('profile.payment.title')} backTo="/profile" />}>
-      <QueryState query={methodsQuery}>{(methods) => <PaymentMethodGroups methods={methods} />}</QueryState>
+    <Screen header={<Header title={t('profile.payment.title')} backTo="/profile" actions={editButton} />}>
+      <QueryState query={methodsQuery}>
+        {(methods) => <PaymentMethodGroups methods={methods} isEditing={isEditing} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -2,22 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/core/Banner';
 import { Button } from '@/components/core/Button';
-import { Card } from '@/components/core/Card';
 import { Checkbox } from '@/components/core/Checkbox';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Header, navigateBack } from '@/components/core/Header';
 import { Screen } from '@/components/core/Screen';
 import { useDeleteAccount } from '@/hooks/account-deletion';
 import { useErrorText } from '@/hooks/use-error-text';
-import { useFormat } from '@/hooks/use-format';
-import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
 
 export function DeletionConfirmStep({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation();
-  const { formatPhone } = useFormat();
   const { getErrorText } = useErrorText();
-  const phone = useSession((session) => session.profile?.phone ?? '');
   const deleteAccount = useDeleteAccount(() => showToast(t('profile.deletion.done')));
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
@@ -53,15 +48,13 @@ export function DeletionConfirmStep({ onBack }: { onBack: () => void }) {
         icon="trash"
         tone="danger"
         title={t('profile.deletion.confirmTitle')}
-        message={t('profile.deletion.confirmMessage', { phone: formatPhone(phone) })}
+        message={t('profile.deletion.confirmMessage')}
       />
-      <Card>
-        <Checkbox
-          label={t('profile.deletion.acknowledge')}
-          checked={isAcknowledged}
-          onChange={setIsAcknowledged}
-        />
-      </Card>
+      <Checkbox
+        label={t('profile.deletion.acknowledge')}
+        checked={isAcknowledged}
+        onChange={setIsAcknowledged}
+      />
     </Screen>
   );
 }

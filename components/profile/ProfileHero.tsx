@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/core/Avatar';
 import { Card } from '@/components/core/Card';
-import { Divider } from '@/components/core/Divider';
-import { Icon } from '@/components/core/Icon';
 import { IconButton } from '@/components/core/IconButton';
-import { Column, Row } from '@/components/core/Stack';
+import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
-import { colors } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import type { Profile } from '@/domain/contracts/profile';
 import { useFormat } from '@/hooks/use-format';
 import { NameSheet } from './NameSheet';
@@ -18,36 +17,35 @@ export function ProfileHero({ profile, companyName }: { profile: Profile; compan
   const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <Card>
-      <Row>
-        <Avatar name={profile.name} size={56} tone="gold" />
-        <Column fill gap="xxs">
-          <Text variant="heading">{profile.name}</Text>
-          <Text variant="caption" color={colors.inkSecondary}>
-            {formatPhone(profile.phone)}
-          </Text>
-        </Column>
-        <IconButton
-          icon="create"
-          color={colors.gold}
-          label={t('profile.name.edit')}
-          onPress={() => setIsEditing(true)}
-        />
-      </Row>
+    <Card style={styles.card}>
+      <Avatar name={profile.name} size={64} tone="gold" />
+      <Column gap="xxs" style={styles.identity}>
+        <Text variant="title" align="center">
+          {profile.name}
+        </Text>
+        <Text color={colors.inkSecondary} align="center">
+          {formatPhone(profile.phone)}
+        </Text>
+      </Column>
       {companyName ? (
-        <>
-          <Divider />
-          <Row gap="sm">
-            <Icon name="briefcase" size={16} color={colors.link} />
-            <Column fill>
-              <Text variant="captionStrong" color={colors.link}>
-                {companyName}
-              </Text>
-            </Column>
-          </Row>
-        </>
+        <Text variant="captionStrong" color={colors.link} align="center">
+          {companyName}
+        </Text>
       ) : null}
+      <IconButton
+        icon="create"
+        color={colors.gold}
+        label={t('profile.name.edit')}
+        onPress={() => setIsEditing(true)}
+        style={styles.editButton}
+      />
       {isEditing && <NameSheet initialName={profile.name} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: space.xl, paddingHorizontal: space.md },
+  identity: { alignSelf: 'stretch' },
+  editButton: { position: 'absolute', top: space.md, right: space.md },
+});

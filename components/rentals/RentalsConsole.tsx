@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/core/EmptyState';
 import { PagedList } from '@/components/core/PagedList';
 import { Tabs } from '@/components/core/Tabs';
 import { ConsolePage } from '@/components/dispatch/ConsolePage';
+import { ContactRow } from '@/components/dispatch/order/ContactRow';
 import { SplitCard } from '@/components/dispatch/SplitCard';
-import { PassengerContact } from '@/components/profile/PassengerContact';
 import type { RentalRequest } from '@/domain/contracts/rentals';
 import { RENTAL_REQUEST_STATES, type RentalRequestState } from '@/domain/enums';
 import { canChangeRentalState } from '@/domain/rental';
@@ -28,7 +28,11 @@ const RequestCard = memo(function RequestCard({ rental, onTransition }: RequestC
     <SplitCard
       aside={
         <>
-          <PassengerContact name={rental.passengerName} phone={rental.passengerPhone} />
+          <ContactRow
+            caption={t('companies.passenger')}
+            name={rental.passengerName}
+            phone={rental.passengerPhone}
+          />
           {nextStates.map((state) => (
             <Button
               key={state}

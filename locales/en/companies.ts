@@ -70,10 +70,10 @@ export const companies = {
     emptyTitle: 'No finished trips',
     emptyMessage: 'A trip joins the statement when it finishes, under the Moscow date of its pickup.',
     rider: 'Rider: {{name}}',
-    costCenter: 'Cost centre: {{name}}',
+    costCenter: 'Cost center: {{name}}',
   },
   deletedAccount: 'Deleted account',
-  call: 'Call {{name}}',
+  passenger: 'Passenger',
   rentals: {
     title: 'Rentals',
     tabs: { new: 'New', contacted: 'Contacted', closed: 'Closed' },

@@ -75,7 +75,7 @@ export const companies = {
     costCenter: 'Центр затрат: {{name}}',
   },
   deletedAccount: 'Аккаунт удалён',
-  call: 'Позвонить: {{name}}',
+  passenger: 'Пассажир',
   rentals: {
     title: 'Аренда',
     tabs: { new: 'Новые', contacted: 'В работе', closed: 'Закрытые' },

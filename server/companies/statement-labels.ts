@@ -43,7 +43,7 @@ const en: StatementLabels = {
   origin: 'From',
   destination: 'To',
   class: 'Class',
-  costCenter: 'Cost centre',
+  costCenter: 'Cost center',
   fare: 'Fare, ₽',
   total: 'Total',
   operator: 'Operator',
