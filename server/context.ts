@@ -6,6 +6,7 @@ import type { Executor } from './db/connection';
 import type { PushGateway } from './gateways/push-gateway';
 import type { RoadRouter } from './gateways/road-router';
 import type { SmsSender } from './gateways/sms';
+import type { PlaceCatalog } from './places/place-catalog';
 import type { DriverStatusCache } from './positions/driver-status';
 import type { PositionStore } from './positions/position-store';
 import type { RealtimePublisher } from './realtime/publisher';
@@ -25,6 +26,7 @@ export interface ServerContext extends Executor {
   bus: ClusterBus;
   sessions: SessionStore;
   tariffs: TariffCache;
+  places: PlaceCatalog;
   positions: PositionStore;
   driverStatuses: DriverStatusCache;
   realtime: RealtimePublisher;

@@ -1,0 +1,5 @@
+import type { AutoAssignSettings } from '@/domain/contracts/auto-assign';
+
+export interface AutoAssignTables {
+  autoAssignSettings: AutoAssignSettings;
+}

@@ -1,0 +1,53 @@
+import { ICAO_DOC_9303, translate } from 'iuliia';
+import { CONTRACTIONS } from './word-lists';
+
+// A bare `е` is a house letter, so it marks an ordinal only after a hyphen.
+const ORDINAL_SUFFIX =
+  /(\d)(?:-?(?:а?я|[ыио]?й|ья|[оь]е|о?го|ти|a?[yij]a|[oiy]?[yij]|st|nd|rd|th|go)|-е)(?![\p{L}\d])/gu;
+
+/** Follows an ordinal number in normalized text, so that it is not read as a house number. */
+const ORDINAL_MARK = '°';
+
+/** Lower-cases the text and unifies ё, dashes, ordinals and contractions. Punctuation is kept. */
+export function normalizeText(text: string): string {
+  return text
+    .replaceAll('№', ' ')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\p{Script=Latin}+/gu, (word) => word.normalize('NFD'))
+    .replace(/[\p{M}\p{Cf}'`’ʹʺʼ·]/gu, '')
+    .replaceAll('ё', 'е')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\s*[/\\]\s*/g, '/')
+    .replace(/\p{L}+[-/]\p{L}+/gu, (word) => CONTRACTIONS.get(word) ?? word)
+    .replace(ORDINAL_SUFFIX, `$1${ORDINAL_MARK}`);
+}
+
+export function splitWords(normalizedText: string): string[] {
+  return normalizedText.match(/\p{L}+|\d+/gu) ?? [];
+}
+
+/** Reduces a word to a Latin form that the common romanizations of Russian agree on. */
+export function toLatinKey(word: string): string {
+  return translate(word.replace(/[ъь]/g, ''), ICAO_DOC_9303)
+    .replace(/shch|sch|shh/g, 'sh')
+    .replace(/k+h/g, 'h')
+    .replace(/ts|tc|tz|cz/g, 'c')
+    .replaceAll('x', 'ks')
+    .replaceAll('w', 'v')
+    .replace(/[ijy]+/g, 'i')
+    .replaceAll('io', 'e')
+    .replace(/i(?=[aeu])/g, '');
+}
+
+/** Every string at one insertion, deletion, substitution or transposition from `word`. */
+export function listSingleEdits(word: string): string[] {
+  const alphabet = /[а-я]/.test(word) ? 'абвгдежзийклмнопрстуфхцчшщъыьэюя' : 'abcdefghijklmnopqrstuvwxyz';
+  const edits: string[] = [];
+  for (let index = 0; index <= word.length; index++) {
+    const [head, tail] = [word.slice(0, index), word.slice(index)];
+    edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of alphabet) edits.push(head + letter + tail, head + letter + tail.slice(1));
+  }
+  return edits;
+}
