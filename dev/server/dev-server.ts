@@ -7,6 +7,7 @@ import type { DevState, SentSms } from '@/dev/dev-api';
 import { createSimulatedFleet } from '@/dev/fleet/simulated-fleet';
 import { ROLES } from '@/domain/enums';
 import type { Config } from '@/server/config';
+import type { PushGateway } from '@/server/gateways/push-gateway';
 import { getProfile } from '@/server/profiles/profiles';
 import { startServer, type RunningServer } from '@/server/server';
 import { openDevSession } from './dev-sessions';
@@ -14,7 +15,11 @@ import { createSmsOutbox } from './sms-outbox';
 
 const fleetRequestSchema = z.object({ isFleetSimulated: z.boolean() });
 
-/** The real server with the SMS stand-in, the routes of the dev panel and the simulated fleet. */
+const consolePushGateway: PushGateway = {
+  sendNotice: async (_pushToken, { title, body }) => console.log(`Push: ${title}. ${body}`),
+};
+
+/** The real server with SMS and push stand-ins, the routes of the dev panel and the simulated fleet. */
 export async function startDevServer(
   config: Config,
   onSms?: (message: SentSms) => void,
@@ -45,7 +50,7 @@ export async function startDevServer(
     });
   }
 
-  const pendingServer = startServer({ config, sms, extraRoutes });
+  const pendingServer = startServer({ config, sms, push: consolePushGateway, extraRoutes });
   const server = await pendingServer;
   await fleet.setRunning(server, true);
   return {

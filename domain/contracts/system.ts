@@ -7,7 +7,6 @@ const appConfigSchema = z.object({
   operatorName: z.string(),
   mapStyleUrl: z.string().nullable(),
 });
-export type AppConfig = z.infer<typeof appConfigSchema>;
 
 export const systemEndpoints = {
   'GET /health': { summary: 'Answer 200 when the database answers', access: 'public', response: okSchema },
