@@ -17,6 +17,12 @@ const placeSuggestionSchema = placeSchema.extend({
 });
 export type PlaceSuggestion = z.infer<typeof placeSuggestionSchema>;
 
+const pointDescriptionSchema = placeSchema.extend({
+  /** For kind `pin`: the nearest known house, terminal, station or town center. */
+  vicinity: z.object({ label: z.string(), distanceKm: z.number() }).optional(),
+});
+export type PointDescription = z.infer<typeof pointDescriptionSchema>;
+
 export const placeEndpoints = {
   'GET /places/search': {
     summary: 'Suggest addresses and places, nearest to lat and lng first',
@@ -28,6 +34,6 @@ export const placeEndpoints = {
     summary: 'Describe a point by its nearest address, keeping its coordinates',
     access: ROLES,
     query: coordinatesQuerySchema,
-    response: placeSchema,
+    response: pointDescriptionSchema,
   },
 } as const satisfies EndpointTable;

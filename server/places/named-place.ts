@@ -48,13 +48,9 @@ export function createPlace(
   };
 }
 
-export function toPlace(place: NamedPlace, point: Coordinates = place): Place {
-  return createPlace(
-    place.kind,
-    place.name,
-    joinAddress(place.locality, place.streetAddress ?? place.name),
-    point,
-  );
+export function toPlace(place: NamedPlace): Place {
+  const address = joinAddress(place.locality, place.streetAddress ?? place.name);
+  return createPlace(place.kind, place.name, address, place);
 }
 
 export function toHousePlace(

@@ -6,7 +6,7 @@ import { findHouses, type FoundHouse } from './houses';
 import { toHousePlace, toPlace } from './named-place';
 import type { PlaceCatalog } from './place-catalog';
 import { COSTS } from './search/costs';
-import { findMentionedTowns, matchPlaces, type PlaceMatch } from './search/match-places';
+import { findMentionedTown, matchPlaces, type PlaceMatch } from './search/match-places';
 import { parseQuery } from './search/parse-query';
 import { listTerminals, type PlaceIndex } from './search/place-index';
 
@@ -41,8 +41,7 @@ function toSuggestions(index: PlaceIndex, match: PlaceMatch, houses: FoundHouse[
   if (houses.some((found) => found.isExact)) return houseSuggestions;
 
   const suggestion: PlaceSuggestion = toPlace(place);
-  if (place.kind === 'airport')
-    suggestion.terminals = listTerminals(index, place).map((terminal) => toPlace(terminal));
+  if (place.kind === 'airport') suggestion.terminals = listTerminals(index, place).map(toPlace);
   if (place.kind === 'street') suggestion.missingHouse = house?.key;
   return [{ suggestion, cost: cost + (house ? COSTS.missingHouse : 0) }, ...houseSuggestions];
 }
@@ -77,7 +76,7 @@ export async function searchPlaces(
   const index = await context.places.getIndex();
   let matches = matchPlaces(index, interpretations, near, MAX_MATCH_COUNT);
   // An address outside the imported data still yields its town, where the user can place a pin.
-  if (matches.length === 0) matches = findMentionedTowns(index, interpretations, near);
+  if (matches.length === 0) matches = findMentionedTown(index, interpretations, near);
 
   const lookups = matches.flatMap((match, rank) => {
     const { place, interpretation } = match;
@@ -91,5 +90,11 @@ export async function searchPlaces(
   });
   const houses = await findHouses(context, lookups);
   const housesByMatch = new Map(lookups.map(({ match }, lookupIndex) => [match, houses[lookupIndex]]));
-  return selectBest(matches.flatMap((match) => toSuggestions(index, match, housesByMatch.get(match))));
+  // A street that lacks the house is worth offering only if its name is as good a match as any.
+  const maxTextCost = Math.min(...matches.map((match) => match.textCost)) + COSTS.missingHouse;
+  return selectBest(
+    matches
+      .filter((match) => match.textCost < maxTextCost || housesByMatch.get(match)?.length !== 0)
+      .flatMap((match) => toSuggestions(index, match, housesByMatch.get(match))),
+  );
 }

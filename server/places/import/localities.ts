@@ -3,7 +3,7 @@ import { createContainmentTest } from '@/domain/polygon';
 import { BUNDLED_TOWNS } from '@/server/places/gazetteer';
 import { joinAddress, MOSCOW } from '@/server/places/named-place';
 import { createSpatialGrid } from '@/server/places/spatial-grid';
-import { createTownFinder, findBundledTown } from '@/server/places/town-finder';
+import { createTownFinder, findBundledTown, findNearest } from '@/server/places/proximity';
 import type { OsmGeometry } from './osm-geometry';
 import type { OsmElement } from './osm-reader';
 import { getAliases, getName, getPopulation, isDistrict, isSettlement } from './osm-tags';
@@ -59,12 +59,13 @@ function createNameIndex() {
     add: (settlement: NamedPlaceRecord) =>
       settlementsByName.set(toNameKey(settlement.name), [...listNamed(settlement.name), settlement]),
     find: (name: string, point: Coordinates) =>
-      listNamed(name)
-        .filter(
+      findNearest(
+        listNamed(name).filter(
           (other) =>
             getDistanceKm(other, point) < (isTown(other) ? SAME_TOWN_RADIUS_KM : SAME_VILLAGE_RADIUS_KM),
-        )
-        .sort((first, second) => getDistanceKm(first, point) - getDistanceKm(second, point))[0],
+        ),
+        point,
+      ),
   };
 }
 
@@ -112,7 +113,7 @@ export function createLocalities(geometry: OsmGeometry): Localities {
     return !duplicate;
   });
   bundledTowns.forEach(names.add);
-  const findNearest = createTownFinder<NamedPlaceRecord>([...settlements, ...bundledTowns]);
+  const findTown = createTownFinder<NamedPlaceRecord>([...settlements, ...bundledTowns]);
 
   return {
     settlements,
@@ -121,7 +122,7 @@ export function createLocalities(geometry: OsmGeometry): Localities {
       // Houses in Зеленоград and in the villages of New Moscow are tagged with the city as a whole.
       if (enclosing && (!taggedName || taggedName === MOSCOW || taggedName === enclosing.name))
         return enclosing;
-      if (!taggedName) return findNearest(point);
+      if (!taggedName) return findTown(point);
       return (
         names.find(taggedName, point) ?? {
           ...point,

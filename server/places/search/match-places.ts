@@ -129,8 +129,8 @@ export function matchPlaces(
     .slice(0, limit);
 }
 
-/** Finds the towns whose whole name of one or two words occurs in the query. */
-export function findMentionedTowns(
+/** Finds the most prominent town, if any, whose whole name of one or two words occurs in the query. */
+export function findMentionedTown(
   index: PlaceIndex,
   interpretations: Interpretation[],
   near: Coordinates,
@@ -139,8 +139,11 @@ export function findMentionedTowns(
   const phrases = requiredTerms
     .flatMap((term, termIndex) => [[term], requiredTerms.slice(termIndex, termIndex + 2)])
     .map((terms) => ({ terms, house: null, entrance: undefined, cost: 0 }));
-  return collectMatches(index, phrases, near, false).filter(
-    ({ place, textCost, interpretation }) =>
-      place.kind === 'town' && textCost <= interpretation.terms.length * COSTS.latinKey,
-  );
+  return collectMatches(index, phrases, near, false)
+    .filter(
+      ({ place, textCost, interpretation }) =>
+        place.kind === 'town' && textCost <= interpretation.terms.length * COSTS.latinKey,
+    )
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, 1);
 }

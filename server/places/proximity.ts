@@ -9,6 +9,11 @@ const OUTSKIRTS_KM = 3;
 /** About 19 km for Moscow, 3 km for a town of 100,000 and 0.4 km for a village of 500. */
 const estimateRadiusKm = (population: number) => 0.03 * Math.max(population, 100) ** 0.4;
 
+export function findNearest<Item extends Coordinates>(items: Item[], point: Coordinates): Item | undefined {
+  const distances = items.map((item) => getDistanceKm(item, point));
+  return items[distances.indexOf(Math.min(...distances))];
+}
+
 /** Builds a lookup of the town that a point most likely belongs to, for towns with no known boundary. */
 export function createTownFinder<Town extends Coordinates & { population?: number | null }>(
   towns: Town[],
