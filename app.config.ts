@@ -43,6 +43,12 @@ const config: ExpoConfig = {
     package: 'ru.kareta.app',
     // A restored backup would hold cached trips without the token that guards them.
     allowBackup: false,
+    // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BACKGROUND_COLOR },
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },

@@ -16,7 +16,8 @@ export function useErrorText() {
       const fieldText =
         error.code === 'validation_failed' && getFieldErrorText(Object.values(error.fields)[0]);
       const text = fieldText || t(`errors.codes.${error.code}`);
-      const { orderNumber } = error.details;
+      const { orderNumber, routeNumber } = error.details;
+      if (routeNumber) return t('errors.withRouteNumber', { text, routeNumber });
       return orderNumber ? t('errors.withOrderNumber', { text, orderNumber }) : text;
     }
 

@@ -1,4 +1,4 @@
-import './plural-rules';
+import './polyfills';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { DAY_MS } from '@/domain/moscow-time';
@@ -17,6 +17,7 @@ const PERSISTED_RESOURCES = [
   'routes',
 ];
 const PERSISTED_MAX_AGE_MS = 14 * DAY_MS;
+const PERSISTED_PAGE_COUNT = 2;
 const STALE_TIME_MS = 15_000;
 
 export function createQueryClient(): QueryClient {
@@ -39,6 +40,19 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** The cache is stored as one value, and Android cannot read a value over 2 MB. */
+function dropLaterPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, PERSISTED_PAGE_COUNT),
+  };
+}
+
 export function createPersistOptions(
   queryClient: QueryClient,
   storage: KeyValueStorage,
@@ -49,9 +63,11 @@ export function createPersistOptions(
     maxAge: PERSISTED_MAX_AGE_MS,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
+      serializeData: dropLaterPages,
       // Includes a query whose last refetch failed, so that its data survives a restart while offline.
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && PERSISTED_RESOURCES.includes(String(queryKey[0])),
+        Date.now() - state.dataUpdatedAt < PERSISTED_MAX_AGE_MS &&
+        PERSISTED_RESOURCES.includes(String(queryKey[0])),
     },
   };
 }

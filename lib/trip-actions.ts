@@ -2,7 +2,7 @@ import type { DriverTrip } from '@/domain/contracts/driver';
 import type { DriverTripState } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geometry';
 import { getNextDriverState, isTripOpen } from '@/domain/trip-state';
-import { getWaitingStart, isAtPickup } from '@/domain/waiting';
+import { findWaitingStart, isWaitingEndReliable } from '@/domain/waiting';
 import type { Api } from './api';
 
 type StateAction = { kind: 'state'; state: DriverTripState; position: Coordinates | null };
@@ -31,16 +31,13 @@ const TIMESTAMP_FIELDS = {
 
 function applyStateAction(trip: DriverTrip, { state, position }: StateAction, tappedAt: string): DriverTrip {
   if (state !== getNextDriverState(trip.state)) return trip;
-  const startsWaiting =
-    state === 'arrived' && position !== null && isAtPickup(position, trip.order.originPlace);
-  return {
-    ...trip,
-    state,
-    [TIMESTAMP_FIELDS[state]]: tappedAt,
-    ...(startsWaiting && {
-      waitingStartedAt: getWaitingStart(tappedAt, trip.order.scheduledAt).toISOString(),
-    }),
-  };
+  const tap = { tappedAt, delayMs: 0, position: position ?? undefined, latestFix: undefined };
+  const nextTrip = { ...trip, state, [TIMESTAMP_FIELDS[state]]: tappedAt };
+  if (state === 'arrived')
+    nextTrip.waitingStartedAt = findWaitingStart(tap, trip.order)?.toISOString() ?? null;
+  if (state === 'on_trip' && !isWaitingEndReliable(tap, trip.order.originPlace))
+    nextTrip.waitingStartedAt = null;
+  return nextTrip;
 }
 
 function applyAction(trip: DriverTrip, action: QueuedTripAction): DriverTrip {
@@ -62,7 +59,8 @@ export function applyQueuedActions(trip: DriverTrip, actions: readonly QueuedTri
 
 export function sendTripAction(api: Api, action: QueuedTripAction): Promise<DriverTrip> {
   const params = { id: action.tripId };
-  const delayMs = Math.max(0, Date.now() - action.tappedAtMs);
+  // Negative if the phone's clock was set back. The server then bills no waiting.
+  const delayMs = Date.now() - action.tappedAtMs;
   switch (action.kind) {
     case 'state':
       return api.request('POST /trips/:id/state', {

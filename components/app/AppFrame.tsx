@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/core/ToastHost';
+import { DriverBackgroundWork } from '@/components/driver/DriverBackgroundWork';
 import { RealtimeConnection } from '@/components/realtime/RealtimeConnection';
 import { OfflineBanner } from '@/components/support/OfflineBanner';
 import { colors } from '@/constants/theme';
@@ -13,6 +14,7 @@ import { useConfig } from '@/hooks/config';
 import { useProfileSync } from '@/hooks/session';
 import { useConnectivityMonitor } from '@/hooks/use-connectivity-monitor';
 import { useIsOnline } from '@/store/connectivity';
+import { useSession } from '@/store/session';
 
 const NAVIGATION_THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
@@ -28,6 +30,7 @@ function useDocumentLanguage(): void {
 /** What surrounds every screen: the offline banner, toasts and the connections to the server. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const isOnline = useIsOnline();
+  const isDriver = useSession((session) => session.profile?.role === 'driver');
   const insets = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);
   // The banner extends the top inset instead of moving the screens, which would offset keyboard avoidance.
@@ -53,6 +56,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <SafeAreaInsetsContext value={screenInsets}>
           {children}
           <RealtimeConnection />
+          {isDriver && <DriverBackgroundWork />}
           <ToastHost />
         </SafeAreaInsetsContext>
       </View>

@@ -1,3 +1,4 @@
+import '@/lib/polyfills';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';

@@ -1,13 +1,24 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Screen } from '@/components/core/Screen';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
+import { clearAccountQueries } from '@/lib/query-cache';
+import { useIsOnline } from '@/store/connectivity';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  // Cached data that crashes a screen would crash it again on every retry and launch. Offline, it is all there is.
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) clearAccountQueries(queryClient);
+  }, [isOnline, queryClient]);
+
   // React caches a route chunk that failed to load, so only a page reload fetches it again.
   const handleRetry = () => void (Platform.OS === 'web' ? reloadAppAsync() : retry());
   return (

@@ -34,21 +34,21 @@ export const DriverTripCard = memo(function DriverTripCard({ trip }: { trip: Dri
       testID="driver-trip"
       onPress={() => router.navigate(`/driver/trips/${trip.id}`)}
     >
-      <Row align="flex-start">
-        <Column fill gap="xxs">
+      <Column gap="xxs">
+        <Row justify="space-between" gap="xs" wrap>
           <Text variant="heading">
             {isOpen && !order.scheduledAt ? t('driver.now') : formatDateTime(getPickupAt(order))}
           </Text>
-          <Text variant="caption" color={colors.inkMuted}>
-            {t('driver.orderNumber', { number: order.number })} · {t(`catalog.class.${order.class}`)}
-          </Text>
-        </Column>
-        {isUnseen ? (
-          <Badge dot tone="gold" label={t('driver.unseen')} />
-        ) : (
-          <Badge dot tone={DRIVER_STATE_TONES[state]} label={t(`driver.states.${state}`)} />
-        )}
-      </Row>
+          <Badge
+            dot
+            tone={isUnseen ? 'gold' : DRIVER_STATE_TONES[state]}
+            label={t(isUnseen ? 'driver.unseen' : `driver.states.${state}`)}
+          />
+        </Row>
+        <Text variant="caption" color={colors.inkMuted}>
+          {t('driver.orderNumber', { number: order.number })} · {t(`catalog.class.${order.class}`)}
+        </Text>
+      </Column>
       <RouteSummary isCompact origin={order.originPlace} destination={order.destPlace} />
       {(wishCodes.length > 0 || hasChanges || unreadCount > 0) && (
         <Row wrap gap="xs">

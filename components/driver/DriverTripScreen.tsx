@@ -96,6 +96,8 @@ function AssignedTrip({ trip, hasOtherActiveTrip }: { trip: DriverTrip; hasOther
       {signWish && (
         <SignButton text={signWish.signText || (order.rider ?? order.booker)?.name || t('common.appName')} />
       )}
+      {/* Calls and chat matter most on the road, and the checklist before it. */}
+      {isTripActive(state) && <TripContacts trip={trip} />}
       {isTripOpen(state) && (
         <SubmitCountContext value={blockedStartCount}>
           <TripNotes order={order} />
@@ -107,7 +109,7 @@ function AssignedTrip({ trip, hasOtherActiveTrip }: { trip: DriverTrip; hasOther
           />
         </SubmitCountContext>
       )}
-      {state !== 'cancelled' && <TripContacts trip={trip} />}
+      {(state === 'assigned' || state === 'done') && <TripContacts trip={trip} />}
       <TripFacts trip={trip} />
     </Screen>
   );

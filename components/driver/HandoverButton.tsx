@@ -5,7 +5,6 @@ import { Field } from '@/components/core/Field';
 import { FormSheet } from '@/components/core/FormSheet';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
-import { useWishText } from '@/components/wishes/use-wish-text';
 import { handoverRequestSchema, type DriverTrip } from '@/domain/contracts/driver';
 import { findWish } from '@/domain/wishes';
 import { enqueueTripAction } from '@/hooks/driver';
@@ -14,7 +13,6 @@ import type { HandoverReport } from '@/lib/trip-actions';
 
 function HandoverSheet({ trip, onClose }: { trip: DriverTrip; onClose: () => void }) {
   const { t } = useTranslation();
-  const { getWishDetails } = useWishText();
   const wish = findWish(trip.order.wishes, 'nanny');
   const guardianName = wish?.guardianName;
   // Starts empty, so that a double tap on the button below this sheet cannot confirm a handover.
@@ -30,7 +28,7 @@ function HandoverSheet({ trip, onClose }: { trip: DriverTrip; onClose: () => voi
     <FormSheet
       form={form}
       title={t('driver.handover.title')}
-      subtitle={wish && getWishDetails(wish)}
+      subtitle={wish?.children?.map(({ name }) => name).join(', ')}
       submitLabel={t('driver.handover.confirm')}
       onClose={onClose}
     >

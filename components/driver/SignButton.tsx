@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { Logo } from '@/components/core/Logo';
+import { ModalLayer } from '@/components/core/ModalLayer';
 import { Text } from '@/components/core/Text';
 import { colors, layout, space } from '@/constants/theme';
 
@@ -45,12 +46,7 @@ function Sign({ text, onClose }: { text: string; onClose: () => void }) {
   const rotate = screen.height > screen.width ? '90deg' : '0deg';
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('catalog.wish.sign_meet')}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={t('catalog.wish.sign_meet')} onClose={onClose}>
       <StatusBar hidden />
       <View style={styles.screen}>
         <View style={[styles.sign, { width, transform: [{ rotate }] }]}>
@@ -72,7 +68,7 @@ function Sign({ text, onClose }: { text: string; onClose: () => void }) {
           style={[styles.close, { top: insets.top + space.md }]}
         />
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -16,7 +16,7 @@ export const driver = {
   unreadMessages_one: '{{count}} new message',
   unreadMessages_other: '{{count}} new messages',
   sections: { active: 'Current', upcoming: 'Upcoming', finished: 'In the last hour' },
-  shift: { label: 'On shift', on: 'The dispatcher can see your car', off: 'Turn on to receive orders' },
+  shift: { label: 'On shift', on: 'You’re receiving new orders', off: 'Turn on to receive orders' },
   empty: {
     title: 'No trips yet',
     onShift: 'A new order will appear here as soon as it’s assigned to you.',
@@ -131,11 +131,11 @@ export const driver = {
     openSettings: 'Open settings',
     denied: {
       title: 'No access to your location',
-      message: 'The passenger and the dispatcher can’t see the car. Allow access in settings.',
+      message: 'The customer and the dispatcher can’t see the car. Allow access in settings.',
     },
     undelivered: {
       title: 'Your location isn’t getting through',
-      message: 'The passenger and the dispatcher can’t see where you are. Check GPS and your connection.',
+      message: 'The customer and the dispatcher can’t see where you are. Check GPS and your connection.',
     },
   },
   profile: {

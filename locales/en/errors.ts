@@ -1,5 +1,6 @@
 export const errors = {
   withOrderNumber: '{{text}} (order #{{orderNumber}})',
+  withRouteNumber: '{{text}} (route #{{routeNumber}})',
   codes: {
     timeout: 'The server is taking too long. Try again',
     network: 'Can’t reach the server. Check your connection and try again',

@@ -1,7 +1,7 @@
 export const signIn = {
   title: 'Sign in',
   headline: 'Your carriage awaits',
-  tagline: 'Rides across Moscow and its region: for work, flights, children and family.',
+  tagline: 'Rides across Moscow and its region: for\u00A0work, flights and family.',
   phone: 'Phone number',
   phoneHint: 'We’ll text you a sign-in code',
   sessionExpired: 'Your session has ended. Sign in again to continue',

@@ -1,5 +1,6 @@
 export const errors = {
   withOrderNumber: '{{text}} (заказ №\u00A0{{orderNumber}})',
+  withRouteNumber: '{{text}} (маршрут №\u00A0{{routeNumber}})',
   codes: {
     timeout: 'Сервер долго не отвечает. Попробуйте ещё раз',
     network: 'Нет связи с сервером. Проверьте интернет и попробуйте ещё раз',

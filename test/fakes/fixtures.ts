@@ -140,6 +140,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     rider: null,
     transferNumber: null,
     routeRequestId: null,
+    requestedDriverId: null,
     trackingUrl: null,
     trips: [buildTrip()],
     ...overrides,

@@ -29,6 +29,8 @@ const DEFAULT_ROUTES: FakeRoutes = {
   'GET /tariffs': SERVICE_CLASSES.map((serviceClass) => ({ ...TARIFF, class: serviceClass })),
   'GET /driver/me': buildDriver(),
   'GET /driver/trips': [],
+  'GET /messages/unread': {},
+  'GET /notices/unread': { count: 0 },
 };
 
 interface RenderAppOptions {
@@ -85,6 +87,7 @@ export async function renderApp(path: string, options: RenderAppOptions = {}) {
     api,
     realtime,
     storage,
+    services,
     getPathname,
     /** Simulates a relaunch: only what the app has written to storage survives. */
     async restart(restartPath = path) {

@@ -56,7 +56,6 @@ async function withServer(options: TestServerOptions, callback: (server: TestSer
 
 export const test = baseTest.extend<TestFixtures, { webDirectory: string; workerServer: TestServer }>({
   // Playwright reads a fixture's dependencies from this pattern, so it is needed even when empty.
-  // eslint-disable-next-line no-empty-pattern
   webDirectory: [({}, provide) => withWebDirectory(provide), { scope: 'worker', timeout: 300_000 }],
   workerServer: [({ webDirectory }, provide) => withServer({ webDirectory }, provide), { scope: 'worker' }],
   serverOptions: [null, { option: true }],

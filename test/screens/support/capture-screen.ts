@@ -7,7 +7,7 @@ import { takePageProblems } from '@/test/e2e/support/page-problems';
 type Width = keyof typeof VIEWPORTS;
 
 const MAX_PAGE_HEIGHT = 3000;
-const UNDRAWN_MAP_SELECTOR = '[aria-busy="true"]:has(canvas):visible';
+const UNDRAWN_MAP_SELECTOR = '[data-testid="ride-map"] [aria-busy="true"]:visible';
 /** Entrance animations and the map's camera emit no event when they end. */
 const ANIMATION_DURATION_MS = 600;
 

@@ -1,2 +1,0 @@
-// Browsers ship Intl.PluralRules, so the web bundle omits the polyfill.
-export {};
