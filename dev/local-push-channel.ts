@@ -16,22 +16,19 @@ export function createLocalPushChannel(realtime: Realtime): PushChannel {
   const statesByTripId = new Map<string, TripState>();
   let isPermitted = false;
 
-  function raiseNotification(message: PushMessage): void {
-    if (!isPermitted) return;
-    if (hasNotificationApi && document.hidden) new Notification(message.title, { body: message.body });
-    else listeners.forEach((listener) => listener(message));
+  function raiseNotification({ title, body }: PushMessage): void {
+    if (isPermitted && hasNotificationApi && document.hidden) new Notification(title, { body });
   }
 
+  // A visible app already shows the server's notices.
   realtime.subscribe('notice:new', raiseNotification);
   realtime.subscribe('trip:update', ({ tripId, orderId, state }) => {
     const previousState = statesByTripId.get(tripId);
     statesByTripId.set(tripId, state);
     if (!previousState || previousState === state || !ANNOUNCED_STATES.includes(state)) return;
-    raiseNotification({
-      title: i18n.t('common.appName'),
-      body: i18n.t(`catalog.tripState.${state}`),
-      orderId,
-    });
+    const message = { title: i18n.t('common.appName'), body: i18n.t(`catalog.tripState.${state}`), orderId };
+    raiseNotification(message);
+    if (isPermitted) listeners.forEach((listener) => listener(message));
   });
 
   return {

@@ -1,6 +1,6 @@
-import { focusManager, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message, MessagePage } from '@/domain/contracts/messages';
 import { ERROR_STATUSES } from '@/domain/errors';
@@ -12,6 +12,7 @@ import { getServerNow } from '@/store/clock';
 import { useIsOnline } from '@/store/connectivity';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
+import { useIsAppActive } from './use-is-app-active';
 import { useQueueSender } from './use-queue-sender';
 
 export function useChat(tripId: string) {
@@ -60,7 +61,7 @@ export function useMarkMessagesRead(tripId: string, sequence: number | undefined
   const queryClient = useQueryClient();
   const hasReadMarks = useHasReadMarks();
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const { mutate: markRead } = useMutation({
     mutationFn: (body: { sequence: number }) =>
       api.request('POST /trips/:id/messages/read', { params: { id: tripId }, body }),
@@ -69,8 +70,8 @@ export function useMarkMessagesRead(tripId: string, sequence: number | undefined
   });
 
   useEffect(() => {
-    if (sequence && hasReadMarks && isOnline && isForeground) markRead({ sequence });
-  }, [sequence, hasReadMarks, isOnline, isForeground, markRead]);
+    if (sequence && hasReadMarks && isOnline && isAppActive) markRead({ sequence });
+  }, [sequence, hasReadMarks, isOnline, isAppActive, markRead]);
 }
 
 export function enqueueMessage(tripId: string, body: string): void {

@@ -11,14 +11,17 @@ export interface QueryInvalidator {
  * the change, and cancelling it on every event would starve a slow connection.
  */
 export function createQueryInvalidator(queryClient: QueryClient, intervalMs: number): QueryInvalidator {
-  const staleQueries = new Set<Query>();
+  /** Each query that awaits a refetch, with its error count when it was marked. */
+  const staleQueries = new Map<Query, number>();
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function flushQueries(): void {
     timeoutId = staleQueries.size > 0 ? setTimeout(flushQueries, intervalMs) : undefined;
-    for (const query of staleQueries) {
+    for (const [query, errorCount] of staleQueries) {
       if (query.state.fetchStatus === 'fetching') continue;
       staleQueries.delete(query);
+      // Refetching right after a failed first load would replace "Try again" with another spinner.
+      if (query.state.data === undefined && query.state.errorUpdateCount > errorCount) continue;
       void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     }
   }
@@ -26,7 +29,7 @@ export function createQueryInvalidator(queryClient: QueryClient, intervalMs: num
   return {
     invalidate(...queryKeys) {
       const queries = queryKeys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
-      for (const query of queries) staleQueries.add(query);
+      for (const query of queries) staleQueries.set(query, query.state.errorUpdateCount);
       timeoutId ??= setTimeout(flushQueries, 0);
     },
     stop: () => clearTimeout(timeoutId),

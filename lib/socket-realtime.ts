@@ -38,12 +38,20 @@ export function createSocketRealtime({ serverUrl, readToken }: SocketRealtimeOpt
     socket.connect();
   }
 
+  function scheduleReconnect(delayMs: number): void {
+    clearTimeout(retryTimeoutId);
+    retryTimeoutId = setTimeout(connect, delayMs);
+  }
+
   /** Socket.IO reconnects by itself, except after the server refuses or ends the session. */
   function retryIfInactive(): void {
     clearTimeout(retryTimeoutId);
-    if (!socket.active) retryTimeoutId = setTimeout(connect, HANDSHAKE_RETRY_DELAY_MS);
+    if (!socket.active) scheduleReconnect(HANDSHAKE_RETRY_DELAY_MS);
   }
 
+  // The `timeout` option covers opening the transport, but not the handshake that follows it.
+  socket.io.on('open', () => scheduleReconnect(ACKNOWLEDGEMENT_TIMEOUT_MS));
+  socket.on('connect', () => clearTimeout(retryTimeoutId));
   socket.on('connect_error', retryIfInactive);
   socket.on('disconnect', retryIfInactive);
 

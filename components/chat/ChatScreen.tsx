@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '@/components/core/Divider';
 import { Header } from '@/components/core/Header';
 import { Screen } from '@/components/core/Screen';
 import { useChat } from '@/hooks/messages';
@@ -32,6 +33,7 @@ export function ChatScreen({ tripId }: { tripId: string }) {
   const isFocused = useIsFocused();
   return (
     <Screen scroll={false} padded={false} header={<ChatHeader tripId={tripId} />}>
+      <Divider />
       <ChatThread key={tripId} tripId={tripId} isVisible={isFocused} />
     </Screen>
   );

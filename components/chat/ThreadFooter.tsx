@@ -5,6 +5,7 @@ import { layout, space } from '@/constants/theme';
 import type { Role } from '@/domain/enums';
 import { isBeforeBoarding } from '@/domain/trip-state';
 import { useChat } from '@/hooks/messages';
+import { useChatDrafts } from '@/store/chat';
 import { MessageComposer } from './MessageComposer';
 import { QuickReplies } from './QuickReplies';
 
@@ -18,6 +19,7 @@ export function ThreadFooter({ tripId, role, onSend }: ThreadFooterProps) {
   const { t } = useTranslation();
   // Unknown while offline, which must not prevent writing.
   const { data: chat } = useChat(tripId);
+  const hasDraft = useChatDrafts((drafts) => tripId in drafts.textByTripId);
   if (chat?.isOpen === false) {
     return <Banner tone="neutral" icon="lock-closed" message={t('chat.closed')} style={styles.banner} />;
   }
@@ -25,7 +27,7 @@ export function ThreadFooter({ tripId, role, onSend }: ThreadFooterProps) {
   const isPickupAhead = !chat || isBeforeBoarding(chat.tripState);
   return (
     <>
-      {role !== 'dispatcher' && isPickupAhead && <QuickReplies role={role} onSend={onSend} />}
+      {role !== 'dispatcher' && isPickupAhead && !hasDraft && <QuickReplies role={role} onSend={onSend} />}
       <MessageComposer tripId={tripId} onSend={onSend} />
     </>
   );

@@ -3,12 +3,15 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showNoticeToast } from '@/components/notices/notice-display';
 import type { Message } from '@/domain/contracts/messages';
-import type { Notice } from '@/domain/contracts/notices';
+import type { Notice, NoticeKind } from '@/domain/contracts/notices';
+import { playSuccessHaptic } from '@/lib/haptics';
 import { useServices } from '@/lib/services';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
 
 const MAX_PREVIEW_LENGTH = 100;
+/** An order's own screen shows these as its status. */
+const ORDER_STATUS_KINDS: readonly NoticeKind[] = ['order_approved', 'driver_assigned', 'arrived'];
 
 function formatPreview(body: string): string {
   const characters = [...body.replace(/\s+/g, ' ')];
@@ -24,7 +27,10 @@ export function useEventToasts(): void {
   const pathname = usePathname();
 
   const onNotice = useEffectEvent((notice: Notice) => {
-    if (pathname !== '/notices') showNoticeToast(notice);
+    const isOrderStatus =
+      pathname === `/orders/${notice.orderId}` && ORDER_STATUS_KINDS.includes(notice.kind);
+    if (isOrderStatus) playSuccessHaptic();
+    else if (pathname !== '/notices') showNoticeToast(notice);
   });
 
   const onMessage = useEffectEvent(({ tripId, senderId, senderRole, body }: Message) => {

@@ -13,12 +13,10 @@ export function listEventTrips({ order, events }: OrderChange, ...types: OrderEv
   );
 }
 
-/**
- * The trips that got a driver whom nobody expects yet. A route's permanent driver is announced once
- * for the route, not for each of its rides.
- */
+/** Leaves out assignments made by a regular route, which announces its driver once for all rides. */
 export function listAnnouncedAssignments(change: OrderChange, ...types: OrderEventType[]): TripRecord[] {
-  return listEventTrips(change, ...types).filter((trip) => trip.driverId !== change.order.permanentDriverId);
+  const events = change.events.filter((event) => !event.details.isRouteAssignment);
+  return listEventTrips({ ...change, events }, ...types);
 }
 
 export function isHandoverMissing(change: OrderChange): boolean {

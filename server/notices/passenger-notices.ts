@@ -1,8 +1,10 @@
+import { getMoscowDate } from '@/domain/moscow-time';
 import { formatPhone } from '@/domain/phone';
 import { hasCarArrived } from '@/domain/trip-state';
 import type { Config } from '@/server/config';
 import {
   getTrackingUrl,
+  type NewOrderEvent,
   type OrderChange,
   type OrderRecord,
   type TripRecord,
@@ -22,7 +24,14 @@ import * as tripTexts from './texts/passenger-trip';
 const MAX_ANNOUNCED_CARS = 3;
 const AMENDMENT_TYPES = ['time_changed', 'address_changed', 'price_changed'] as const;
 
-type Content = Pick<NoticeDraft, 'kind' | 'text' | 'hasSms'>;
+type Content = Pick<NoticeDraft, 'kind' | 'text' | 'hasSms' | 'deduplicationKey'>;
+
+/** An event that a regular route repeats for a week of rides gets one key, and so one notice. */
+function getRouteEventKey({ routeRequestId }: OrderRecord, event: NewOrderEvent, subjectId?: string | null) {
+  return routeRequestId
+    ? `${event.type}-${routeRequestId}-${subjectId}-${getMoscowDate(event.createdAt)}`
+    : undefined;
+}
 
 function getCarProgress(order: OrderRecord, hasReachedStage: (trip: TripRecord) => boolean) {
   const trips = order.trips.filter((trip) => trip.state !== 'cancelled');
@@ -77,8 +86,10 @@ function* planAssignmentNotices(change: OrderChange): Generator<Content> {
   const [trip] = listAnnouncedAssignments(change, 'driver_assigned', 'driver_replaced');
   const progress = getCarProgress(order, ({ driverId }) => driverId !== null);
 
-  if (findEvent(change, 'driver_removed')) {
-    yield { kind: 'driver_removed', text: tripTexts.describeDriverRemoval(order) };
+  const removal = findEvent(change, 'driver_removed');
+  if (removal) {
+    const deduplicationKey = getRouteEventKey(order, removal, removal.details.previousDriverId);
+    yield { kind: 'driver_removed', text: tripTexts.describeDriverRemoval(order), deduplicationKey };
   }
   if (!trip) return;
   const isReplacement = assignedTrips.length === 0;
@@ -106,13 +117,13 @@ function* planArrivalNotices(change: OrderChange): Generator<Content> {
 }
 
 function* planChildNotices(change: OrderChange, config: Config): Generator<Content> {
-  const { order, actor } = change;
+  const { order } = change;
   const supportPhone = formatPhone(config.supportPhone);
-  // The server itself gives each ride of a regular route the route's nanny.
-  if (actor !== null) {
-    for (const trip of listEventTrips(change, 'nanny_assigned')) {
-      yield { kind: 'nanny_assigned', text: tripTexts.describeNanny(order, trip) };
-    }
+  const nannyEvent = findEvent(change, 'nanny_assigned');
+  const [nannyTrip] = listEventTrips(change, 'nanny_assigned');
+  if (nannyEvent && nannyTrip) {
+    const deduplicationKey = getRouteEventKey(order, nannyEvent, nannyTrip.nannyId);
+    yield { kind: 'nanny_assigned', text: tripTexts.describeNanny(order, nannyTrip), deduplicationKey };
   }
   for (const trip of listEventTrips(change, 'handed_over')) {
     yield { kind: 'handed_over', text: tripTexts.describeHandover(order, trip), hasSms: true };

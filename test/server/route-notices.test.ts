@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest';
+import { getMoscowTime } from '@/domain/moscow-time';
+import { deliverSms, listNoticeKinds } from './support/notices';
+import { advanceTrip } from './support/orders';
+import { PLACES } from './support/places';
+import { setUpServer } from './support/set-up-server';
+import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
+
+const server = setUpServer();
+
+async function activateDailyRoute() {
+  const passenger = await createPassenger(server);
+  const dispatcher = await createDispatcher(server);
+  const driver = await createDriver(server);
+  const rider = { name: 'Миша', phone: generatePhone() };
+  const route = await passenger.api.request('POST /route-requests', {
+    headers: {},
+    body: {
+      origin: PLACES.tverskaya,
+      dest: PLACES.arbat,
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      time: getMoscowTime(server.clock.getInstantAfter({ minutes: 90 })),
+      class: 'business',
+      permanentDriver: true,
+      rider,
+    },
+  });
+  const params = { id: route.id };
+  const setDriver = (driverId: string) =>
+    dispatcher.api.request('POST /dispatch/route-requests/:id/activate', { params, body: { driverId } });
+  await setDriver(driver.id);
+  const [firstTrip] = await driver.api.request('GET /driver/trips');
+  return { passenger, dispatcher, driver, rider, params, setDriver, firstTripId: firstTrip!.id };
+}
+
+test('announces a route once, not each of its rides', async () => {
+  const { passenger, driver } = await activateDailyRoute();
+  expect(await listNoticeKinds(passenger)).toEqual(['route_activated']);
+  expect(await listNoticeKinds(driver)).toEqual(['route_activated']);
+});
+
+test('sends the rider a link only when a ride sets off', async () => {
+  const { driver, rider, firstTripId } = await activateDailyRoute();
+  expect(await deliverSms(server, rider.phone)).toHaveLength(0);
+  await advanceTrip(driver, firstTripId, 'en_route');
+  expect(await deliverSms(server, rider.phone)).toHaveLength(1);
+});
+
+test('sends one SMS to each person when the permanent driver changes', async () => {
+  const { passenger, driver, setDriver } = await activateDailyRoute();
+  await server.runDueJobs();
+  const newDriver = await createDriver(server);
+
+  await setDriver(newDriver.id);
+
+  expect(await deliverSms(server, passenger.phone)).toEqual([
+    expect.stringContaining('Водитель маршрута заменён'),
+  ]);
+  expect(server.sms.listTexts(newDriver.phone)).toHaveLength(1);
+  expect(server.sms.listTexts(driver.phone).slice(1)).toEqual([expect.stringContaining('Вас сняли')]);
+});
+
+test('announces a substitute for one ride, and the return of the permanent driver', async () => {
+  const { passenger, dispatcher, driver, firstTripId } = await activateDailyRoute();
+  const substitute = await createDriver(server);
+  const params = { id: firstTripId };
+
+  await dispatcher.api.request('POST /dispatch/trips/:id/assign', {
+    params,
+    body: { driverId: substitute.id, replaces: driver.id },
+  });
+  await dispatcher.api.request('POST /dispatch/trips/:id/assign', {
+    params,
+    body: { driverId: driver.id, replaces: substitute.id },
+  });
+
+  expect(await listNoticeKinds(passenger)).toEqual([
+    'route_activated',
+    'driver_substituted',
+    'driver_replaced',
+  ]);
+  expect(await listNoticeKinds(driver)).toEqual(['route_activated', 'driver_removed', 'driver_assigned']);
+});

@@ -1,0 +1,13 @@
+import type { LocationReport } from '@/domain/contracts/positions';
+import type { Coordinates } from '@/domain/geometry';
+
+const PHONE_CLOCK_START_MS = Date.parse('2020-01-15T10:00:00+03:00');
+
+/** A fix taken `seconds` after 10:00:00 by a phone whose clock is years behind. */
+export function buildLocationReport(
+  tripId: string | null,
+  { lat, lng }: Coordinates,
+  seconds = 0,
+): LocationReport {
+  return { tripId, lat, lng, recordedAt: new Date(PHONE_CLOCK_START_MS + seconds * 1000).toISOString() };
+}
