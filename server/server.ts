@@ -8,6 +8,7 @@ import type { Config } from './config';
 import type { ServerContext } from './context';
 import { createPool, createQueryBuilder } from './db/connection';
 import { migrateDatabase } from './db/migrate';
+import { createOpenOrderCache } from './dispatch/open-order-cache';
 import type { PushGateway } from './gateways/push-gateway';
 import { createRoadRouter, type RoadRouter } from './gateways/road-router';
 import type { SmsSender } from './gateways/sms';
@@ -15,6 +16,7 @@ import { createHttpApp } from './http/app';
 import { closeHttpServer, listenOnAddress } from './http/listener';
 import { startJobWorker } from './jobs/worker';
 import { createLogger } from './logger';
+import { createPersonalOrderBatcher } from './orders/insert-orders';
 import { createPlaceCatalog } from './places/place-catalog';
 import { createDriverStatusCache } from './positions/driver-status';
 import { PositionStore } from './positions/position-store';
@@ -77,6 +79,8 @@ async function createContext(options: ServerOptions): Promise<ServerContext> {
     router: options.router ?? createRoadRouter({ valhallaUrl: config.valhallaUrl, logger }),
     sessions: createSessionStore(core),
     tariffs: createTariffCache(core),
+    openOrders: createOpenOrderCache(core),
+    personalOrderBatcher: createPersonalOrderBatcher(core),
     places: createPlaceCatalog(core, logger),
     positions,
     driverStatuses: createDriverStatusCache(core),

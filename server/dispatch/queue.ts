@@ -7,7 +7,7 @@ import { isOrderOpen } from '@/domain/order-state';
 import { parseSearchTerms } from '@/domain/search-terms';
 import type { ServerContext } from '@/server/context';
 import { createPage, parseCursor } from '@/server/db/pagination';
-import { loadOpenOrders, loadOrdersByIds } from '@/server/orders/load-orders';
+import { loadOrdersByIds } from '@/server/orders/load-orders';
 import { searchFinishedOrderIds, searchOpenOrderIds } from './search-orders';
 import { estimateBusyMinutes, toQueueItem } from './triage';
 
@@ -43,7 +43,7 @@ export async function listQueue(context: ServerContext, query: QueueQuery): Prom
   const { filter, limit } = query;
 
   const [openOrders, matchedIds] = await Promise.all([
-    loadOpenOrders(context),
+    context.openOrders.getAll(),
     terms && searchOpenOrderIds(context, terms),
   ]);
   const busyMinutes = estimateBusyMinutes(context, openOrders);

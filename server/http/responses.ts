@@ -1,4 +1,5 @@
 import { ERROR_STATUSES, type DomainError } from '@/domain/errors';
+import { SerializedJson } from './serialized-json';
 
 export function createResponse(body: BodyInit, status: number, contentType: string): Response {
   return new Response(body, {
@@ -12,7 +13,8 @@ export function createResponse(body: BodyInit, status: number, contentType: stri
 }
 
 export function createJsonResponse(value: unknown, status: number): Response {
-  return createResponse(JSON.stringify(value), status, 'application/json');
+  const text = value instanceof SerializedJson ? value.text : JSON.stringify(value);
+  return createResponse(text, status, 'application/json');
 }
 
 export function createErrorResponse(error: DomainError): Response {

@@ -9,7 +9,7 @@ import { runTransaction, type Transaction } from '@/server/db/transaction';
 import { needsCreationNotices } from '@/server/notices/order-notices';
 import { buildOrder, type NewOrder } from './build-order';
 import { assertCompanyCanPay } from './company-limit';
-import { insertOrder, type OrderSubmission } from './insert-order';
+import { insertOrders, type OrderSubmission } from './insert-orders';
 import { findOrder } from './load-orders';
 import { requireUsablePaymentMethod } from './order-payment';
 import type { Actor, OrderRecord, Person } from './order-record';
@@ -43,7 +43,7 @@ function assertOrderingRules(order: NewOrder, acceptedEstimate: number | null, n
   }
 }
 
-/** Checks the payment, inserts the order and stores its notices. Returns null if `insertOrder` does. */
+/** Checks the payment, inserts the order and stores its notices. Returns null if the insert skips it. */
 export async function submitOrderInTransaction(
   context: ServerContext,
   tx: Transaction,
@@ -52,7 +52,7 @@ export async function submitOrderInTransaction(
   const { order } = submission;
   const method = await requireUsablePaymentMethod(tx, order.profileId, order.paymentMethodId);
   if (method.companyId !== null) await assertCompanyCanPay(tx, method.companyId, order);
-  const change = await insertOrder(tx, submission, getPurpose(method.kind));
+  const [change] = await insertOrders(tx, [submission], getPurpose(method.kind));
   if (change) await announceOrderChange(context, tx, change);
   return change?.order ?? null;
 }
@@ -60,7 +60,7 @@ export async function submitOrderInTransaction(
 async function submitOrder(context: ServerContext, submission: OrderSubmission): Promise<OrderRecord | null> {
   // With no notices to store and no company limit to check, the single insert needs no transaction.
   if (!needsCreationNotices(submission.order)) {
-    const change = await insertOrder(context, submission, 'personal');
+    const change = await context.personalOrderBatcher.load(submission);
     if (change) {
       context.realtime.publishOrderChange(change);
       return change.order;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { orderSchema } from '@/domain/contracts/order';
+import { orderSchema, orderSummarySchema } from '@/domain/contracts/order';
+import { createOrder as createOrderDirectly } from '@/server/orders/create-order';
 import { CHILD_SEAT, getOrder } from './support/order-actions';
 import { buildOrderBody, createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
@@ -126,6 +127,36 @@ describe('POST /orders', () => {
   });
 });
 
+describe('orders inserted in one batch', () => {
+  it('each get their own result', async () => {
+    const passenger = await createPassenger(server);
+    const user = { ...passenger, role: 'passenger', language: 'ru' };
+    const submitOrder = (idempotencyKey, overrides) =>
+      createOrderDirectly(server.context, {
+        passenger: user,
+        actor: user,
+        request: buildOrderBody(passenger, overrides),
+        idempotencyKey,
+      });
+
+    const results = await Promise.allSettled([
+      submitOrder('a', { carCount: 2 }),
+      submitOrder('b', { paymentMethodId: passenger.id }),
+      submitOrder('c', { carCount: 3 }),
+      submitOrder('a', { carCount: 2 }),
+    ]);
+
+    const { items } = await passenger.api.request('GET /orders', { query: {} });
+    expect(items.map((order) => order.trips.length)).toEqual([3, 2]);
+    expect(results.map((result) => result.value?.id ?? result.reason.code)).toEqual([
+      items[1].id,
+      'not_found',
+      items[0].id,
+      items[1].id,
+    ]);
+  });
+});
+
 describe('Idempotency-Key', () => {
   it('makes one order from simultaneous requests', async () => {
     const passenger = await createPassenger(server);
@@ -153,6 +184,18 @@ describe('Idempotency-Key', () => {
 });
 
 describe('GET /orders', () => {
+  it('lists the summary fields of the stored order', async () => {
+    const passenger = await createPassenger(server);
+    const order = await createOrder(passenger, {
+      wishes: [CHILD_SEAT],
+      scheduledAt: server.clock.getInstantAfter({ hours: 2 }),
+    });
+    expect(await passenger.api.request('GET /orders', { query: {} })).toEqual({
+      items: [orderSummarySchema.parse(order)],
+      next: null,
+    });
+  });
+
   it.each([
     ['all', [2, 1, 0]],
     ['upcoming', [1, 2, 0]],
