@@ -1,4 +1,11 @@
-import { queryOptions, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import type { Order, OrderSummary } from '@/domain/contracts/order';
 import type { WishRequest } from '@/domain/contracts/wish';
@@ -14,6 +21,8 @@ export type OrderScope = 'upcoming' | 'past';
 const BACKSTOP_POLL_INTERVAL_MS = 30_000;
 const PAGE_SIZE = 30;
 const MAX_PREFETCHED_ORDER_COUNT = 10;
+/** An order that the socket reports as changed is fetched again sooner. */
+const PREFETCH_STALE_TIME_MS = 300_000;
 
 const orderKeys = {
   lists: ['orders', 'list'],
@@ -50,18 +59,31 @@ export function useOrderList(scope: OrderScope, purpose?: Purpose) {
   });
 }
 
+/** Drops all but each list's first page once `isUnused` is true, because a refetch reloads every kept page. */
+export function useOrderListTrimming(isUnused: boolean): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (!isUnused) return;
+    queryClient.setQueriesData<InfiniteData<unknown>>({ queryKey: orderKeys.lists }, (list) =>
+      list && list.pages.length > 1
+        ? { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) }
+        : undefined,
+    );
+  }, [queryClient, isUnused]);
+}
+
 /** Lists the first page of open orders and caches the details of the nearest ones, so that they open offline. */
 export function useOpenOrders(): OrderSummary[] | undefined {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const orders = useOrderList('upcoming').data?.pages[0]?.items;
+  const { data, dataUpdatedAt } = useOrderList('upcoming');
+  const orders = data?.pages[0]?.items;
 
   useEffect(() => {
     for (const { id } of orders?.slice(0, MAX_PREFETCHED_ORDER_COUNT) ?? []) {
-      // An order that changes is invalidated, and only then is it fetched again.
-      void queryClient.prefetchQuery({ ...createOrderQuery(api, id), staleTime: Infinity });
+      void queryClient.prefetchQuery({ ...createOrderQuery(api, id), staleTime: PREFETCH_STALE_TIME_MS });
     }
-  }, [api, queryClient, orders]);
+  }, [api, queryClient, orders, dataUpdatedAt]);
 
   return orders;
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
-import { ToastHost } from '@/components/core/ToastHost';
+import { ModalLayer } from '@/components/core/ModalLayer';
 import type { Place } from '@/domain/contracts/place';
 import type { PlaceSuggestion } from '@/domain/contracts/places';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -73,13 +72,7 @@ function AddressSearchModal({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={heading}
-      onRequestClose={refinement ? showSearch : onClose}
-    >
+    <ModalLayer label={heading} onClose={refinement ? showSearch : onClose}>
       {refinement ? (
         renderRefinement(refinement)
       ) : (
@@ -101,8 +94,7 @@ function AddressSearchModal({
           onClose={() => setPlaceToSave(null)}
         />
       )}
-      <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

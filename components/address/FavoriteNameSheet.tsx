@@ -7,6 +7,7 @@ import { Row } from '@/components/core/Stack';
 import { favoriteEndpoints } from '@/domain/contracts/favorites';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { getFavoriteIcon } from './favorite-icon';
+import { useModalFocus } from './use-modal-focus';
 
 const SUGGESTED_NAME_KEYS = ['home', 'office', 'school'] as const;
 const nameSchema = favoriteEndpoints['PATCH /places/:id'].body;
@@ -31,6 +32,7 @@ function FavoriteNameForm({
 }: FavoriteNameFormProps) {
   const { t } = useTranslation();
   const [label, setLabel] = useState(initialLabel);
+  const inputRef = useModalFocus();
   const form = useFormSubmit(nameSchema, { label }, (values) => onSubmit(values.label).then(onClose));
 
   return (
@@ -39,7 +41,7 @@ function FavoriteNameForm({
         label={t('map.favorite.name')}
         value={label}
         error={form.getFieldError('label')}
-        autoFocus
+        ref={inputRef}
         returnKeyType="done"
         onChangeText={setLabel}
         onSubmitEditing={form.submit}

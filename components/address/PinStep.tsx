@@ -56,7 +56,7 @@ export function PinStep({ area, near, isDestination, onSelect, onBack }: PinStep
     if (!nearest.data || isAddressMissing) return;
     const place = { ...nearest.data, entrance: entrance.trim() || null };
     if (label === '' || label === knownAddress) onSelect(place);
-    else onSelect({ ...place, kind: 'pin', label, address: composeAddress(area, label) });
+    else onSelect({ ...place, kind: 'pin', label, address: composeAddress(area ?? nearest.data, label) });
   }
 
   const footer = (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
-import { EmptyState } from '@/components/core/EmptyState';
 import { Field } from '@/components/core/Field';
 import { Header } from '@/components/core/Header';
 import { IconButton } from '@/components/core/IconButton';
@@ -10,6 +9,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
 import { SkeletonList } from '@/components/core/Skeleton';
+import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { colors, layout, space } from '@/constants/theme';
 import type { Place } from '@/domain/contracts/place';
@@ -18,6 +18,7 @@ import type { Coordinates } from '@/domain/geometry';
 import { MAX_ADDRESS_LENGTH } from '@/domain/place-limits';
 import { usePlaceSearch } from '@/hooks/places';
 import { PlaceRow, type PlaceSource } from './PlaceRow';
+import { useModalFocus } from './use-modal-focus';
 
 const ARROW_OFFSETS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 const NO_HIGHLIGHT = -1;
@@ -41,6 +42,20 @@ interface SearchStepProps extends KnownPlaces {
   onClose: () => void;
 }
 
+/** Stays at the top, where the keyboard cannot cover it. */
+function SearchHint({ title, message }: { title: string; message: string }) {
+  return (
+    <Column role="status" gap="xs" style={styles.hint}>
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color={colors.inkMuted} align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
 export function SearchStep({
   favorites = [],
   recents = [],
@@ -52,6 +67,7 @@ export function SearchStep({
 }: SearchStepProps) {
   const { t } = useTranslation();
   const [highlightedIndex, setHighlightedIndex] = useState(NO_HIGHLIGHT);
+  const inputRef = useModalFocus();
   const search = usePlaceSearch(text, props.near);
 
   const isFavorite = (place: Place) =>
@@ -134,7 +150,7 @@ export function SearchStep({
         icon="search"
         placeholder={t('map.searchPlaceholder')}
         value={text}
-        autoFocus
+        ref={inputRef}
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="go"
@@ -168,11 +184,7 @@ export function SearchStep({
         <QueryState query={search.query} skeleton={<SkeletonList count={4} height={60} />}>
           {(places) =>
             renderGroup('search', places) ?? (
-              <EmptyState
-                icon="search"
-                title={t('map.noResults.title')}
-                message={t('map.noResults.message')}
-              />
+              <SearchHint title={t('map.noResults.title')} message={t('map.noResults.message')} />
             )
           }
         </QueryState>
@@ -182,11 +194,7 @@ export function SearchStep({
           {renderGroup('favorite', favorites)}
           {renderGroup('recent', otherRecents)}
           {listedPlaces.length === 0 && (
-            <EmptyState
-              icon="location"
-              title={t('map.noHistory.title')}
-              message={t('map.noHistory.message')}
-            />
+            <SearchHint title={t('map.noHistory.title')} message={t('map.noHistory.message')} />
           )}
         </>
       )}
@@ -198,5 +206,6 @@ export function SearchStep({
 }
 
 const styles = StyleSheet.create({
+  hint: { flexGrow: 1, padding: space.xl },
   field: { marginHorizontal: layout.margin, marginBottom: space.sm },
 });

@@ -61,7 +61,7 @@ export function TerminalStep({ airport, onSelect, onBack }: TerminalStepProps) {
       )}
       <Field
         label={t(terminals.length > 0 ? 'map.terminal.other' : 'map.terminal.label')}
-        hint={t('map.terminal.hint')}
+        hint={terminals.length > 0 ? undefined : t('map.terminal.hint')}
         error={isSubmitted && !name ? t('map.terminal.required') : undefined}
         value={typedName}
         autoFocus={terminals.length === 0}

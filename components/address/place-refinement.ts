@@ -17,9 +17,17 @@ export function getTypedHouseAddress(suggestion: PlaceSuggestion | null): string
   return suggestion?.missingHouse ? `${suggestion.label}, ${suggestion.missingHouse}` : null;
 }
 
-/** The town or street's locality, followed by the typed street and house. */
-export function composeAddress(area: PlaceSuggestion | null, typedAddress: string): string {
-  if (!area) return typedAddress;
-  const locality = area.address.split(', ').filter((part) => area.kind !== 'street' || part !== area.label);
-  return [...new Set([...locality, ...typedAddress.split(', ')])].join(', ');
+/** The parts of the address that name the town and its region, without a street, a house or coordinates. */
+function getLocalityParts({ kind, label, address }: Place): string[] {
+  const parts = address.split(', ');
+  if (kind === 'town') return parts;
+  return parts.slice(0, 1).filter((part) => !label.startsWith(part) && Number.isNaN(Number(part)));
+}
+
+/** Prefixes a typed street and house with the locality of `nearbyPlace`. */
+export function composeAddress(nearbyPlace: Place, typedAddress: string): string {
+  const typedParts = typedAddress.split(', ');
+  return [...getLocalityParts(nearbyPlace).filter((part) => !typedParts.includes(part)), typedAddress].join(
+    ', ',
+  );
 }

@@ -20,6 +20,8 @@ interface RideMapProps {
   destination?: Coordinates | null;
   /** The road geometry. Without it, a dashed arc joins the pickup and the destination. */
   routePath?: readonly Coordinates[] | null;
+  /** Replaces the line between the pickup and the destination. Null hides it. */
+  route?: MapRoute | null;
   cars?: readonly MapCar[];
   userPosition?: Coordinates | null;
   selectedCarId?: string | null;
@@ -64,7 +66,7 @@ export function RideMap(props: RideMapProps) {
   }
 
   const pins = createPins(props);
-  const route = createRoute(props);
+  const { route = createRoute(props) } = props;
   const ridePoints = [...pins.filter((pin) => pin.kind !== 'user'), ...(route?.path ?? [])];
   const scene = useStableValue({
     pins,

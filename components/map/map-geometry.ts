@@ -1,8 +1,8 @@
 import type { Coordinates } from '@/domain/geometry';
 import type { MapBounds } from './map-props';
 
-/** Central Moscow, slightly wider than the Garden Ring. */
-const CITY_BOUNDS: MapBounds = { south: 55.725, west: 37.565, north: 55.78, east: 37.675 };
+/** Moscow within the Garden Ring. */
+const CITY_BOUNDS: MapBounds = { south: 55.73, west: 37.582, north: 55.774, east: 37.658 };
 
 const ARC_SEGMENT_COUNT = 32;
 /** Offset of the arc's control point, as a fraction of the chord. */

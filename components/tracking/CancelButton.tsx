@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { Dialog } from '@/components/core/Dialog';
 import type { Order, Trip } from '@/domain/contracts/order';
@@ -32,8 +33,10 @@ export function CancelButton({ order, trip }: { order: Order; trip?: Trip }) {
       {canCancel && (
         <Button
           label={t(`tracking.cancel.${scope}.action`)}
-          variant="danger"
-          size={trip ? 'small' : 'large'}
+          icon="close"
+          variant="secondary"
+          size="small"
+          style={styles.button}
           onPress={() => setIsConfirming(true)}
         />
       )}
@@ -52,3 +55,7 @@ export function CancelButton({ order, trip }: { order: Order; trip?: Trip }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

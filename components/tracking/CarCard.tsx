@@ -26,10 +26,11 @@ export function CarCard({ trip, serviceClass, isExpanded, onToggle, children }: 
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const { icon, tone } = STATUS_APPEARANCES[trip.state];
-  const statusParts = [
-    getStatusTitle(trip.state, serviceClass, t),
-    trip.etaMin && formatDuration(trip.etaMin),
-  ];
+  const statusText =
+    trip.state === 'cancelled'
+      ? t('catalog.tripState.cancelled')
+      : getStatusTitle(trip.state, serviceClass, t);
+  const statusParts = [statusText, trip.etaMin && formatDuration(trip.etaMin)];
 
   return (
     <Card padded={false} style={isExpanded && styles.expanded} testID="car-card">

@@ -35,13 +35,13 @@ export function DriverDetails({ trip: { driver, car, plate }, serviceClass, acti
 
   return (
     <Column testID="driver-details">
-      <Row gap="sm">
-        <Column fill gap="sm" align="flex-start">
-          <Text variant="bodyStrong">{car}</Text>
+      <Column gap="xxs">
+        <Text variant="bodyStrong">{car}</Text>
+        <Row gap="sm" justify="space-between">
           {plate ? <LicensePlate plate={plate} /> : null}
-        </Column>
-        <CarIllustration serviceClass={serviceClass} width={isNarrow ? 92 : 132} />
-      </Row>
+          <CarIllustration serviceClass={serviceClass} width={isNarrow ? 96 : 136} />
+        </Row>
+      </Column>
       <Divider />
       <Row>
         <Avatar name={driver.name} />
@@ -78,5 +78,5 @@ export function DriverDetails({ trip: { driver, car, plate }, serviceClass, acti
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

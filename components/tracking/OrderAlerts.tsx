@@ -3,13 +3,11 @@ import { Banner } from '@/components/core/Banner';
 import type { Order } from '@/domain/contracts/order';
 import { canAmendOrder } from '@/domain/order-state';
 import { isTripOpen } from '@/domain/trip-state';
-import { findWish } from '@/domain/wishes';
 import { useFormat } from '@/hooks/use-format';
 import { HandoverBanner } from './HandoverBanner';
 
 /** True once every open car has a driver and none of them is the one that was asked for. */
-function hasSubstituteDriver({ trips, wishes }: Order): boolean {
-  const requestedDriverId = findWish(wishes, 'preferred_driver')?.driverId;
+function hasSubstituteDriver({ trips, requestedDriverId }: Order): boolean {
   if (!requestedDriverId || trips.some((trip) => trip.driverId === requestedDriverId)) return false;
   const openTrips = trips.filter((trip) => isTripOpen(trip.state));
   return openTrips.length > 0 && openTrips.every((trip) => trip.driverId !== null);

@@ -21,8 +21,7 @@ function hasNannyStatus({ order, trip }: TripProps): boolean {
   return trip.nanny !== null || (isTripOpen(trip.state) && findWish(order.wishes, 'nanny') !== undefined);
 }
 
-function TripPrompt({ order, trip }: TripProps) {
-  if (trip.state === 'done') return <TripRating order={order} trip={trip} />;
+function TripWaiting({ order, trip }: TripProps) {
   if (trip.state !== 'arrived' || !trip.waitingStartedAt) return null;
   return <WaitingMeter tariff={order.tariff} startedAt={trip.waitingStartedAt} />;
 }
@@ -47,7 +46,8 @@ export function OrderCars({ order, ...selection }: TripSelection & { order: Orde
         {...selection}
         renderDetails={(trip) => (
           <>
-            <TripPrompt order={order} trip={trip} />
+            {trip.state === 'done' && <TripRating order={order} trip={trip} />}
+            <TripWaiting order={order} trip={trip} />
             <TripCrew order={order} trip={trip} />
             {trip.driver && <Divider />}
             {trip.driver && <TripTimeline order={order} trip={trip} />}
@@ -62,7 +62,7 @@ export function OrderCars({ order, ...selection }: TripSelection & { order: Orde
   const tripProps = { order, trip: firstTrip };
   return (
     <>
-      <TripPrompt {...tripProps} />
+      <TripWaiting {...tripProps} />
       {(firstTrip.driver || hasNannyStatus(tripProps)) && (
         <Card>
           <TripCrew {...tripProps} />

@@ -1,7 +1,9 @@
 import { toMapCar } from '@/components/map/map-cars';
-import type { MapPadding } from '@/components/map/map-props';
+import { createArc } from '@/components/map/map-geometry';
+import type { MapPadding, MapRoute } from '@/components/map/map-props';
 import { RideMap } from '@/components/map/RideMap';
 import type { TrackedOrder } from '@/domain/contracts/tracking';
+import type { TripState } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geometry';
 import { getOrderStatus } from '@/lib/order-status';
 import type { TripSelection } from './CarList';
@@ -11,12 +13,26 @@ interface OrderMapProps extends TripSelection {
   padding: Partial<MapPadding>;
 }
 
+interface Leg {
+  state: TripState;
+  car: Coordinates;
+  target: Coordinates;
+}
+
 /** Each car with the point that it is driving to. */
-function getFocusPoints(order: TrackedOrder, trips: TrackedOrder['trips']): Coordinates[] {
+function getLegs(order: TrackedOrder, trips: TrackedOrder['trips']): Leg[] {
   return trips.flatMap((trip) => {
     const car = toMapCar(trip);
-    return car ? [car, trip.state === 'on_trip' ? order.destPlace : order.originPlace] : [];
+    return car
+      ? { state: trip.state, car, target: trip.state === 'on_trip' ? order.destPlace : order.originPlace }
+      : [];
   });
+}
+
+/** The line ahead of a single car. Undefined leaves the order's whole route. */
+function getLegRoute(order: TrackedOrder, [leg, ...otherLegs]: Leg[]): MapRoute | null | undefined {
+  if (!leg || otherLegs.length > 0 || (leg.state === 'on_trip' && order.routePath)) return undefined;
+  return leg.state === 'arrived' ? null : { path: createArc(leg.car, leg.target), isSchematic: true };
 }
 
 export function OrderMap({ order, selectedTripId, onSelectTrip, padding }: OrderMapProps) {
@@ -26,16 +42,18 @@ export function OrderMap({ order, selectedTripId, onSelectTrip, padding }: Order
     return car ? { ...car, label: hasSeveralCars ? String(trip.carNumber) : undefined } : [];
   });
   const selectedTrip = order.trips.find((trip) => trip.id === selectedTripId && toMapCar(trip));
+  const legs = getLegs(order, selectedTrip ? [selectedTrip] : order.trips);
 
   return (
     <RideMap
       pickup={order.originPlace}
       destination={order.destPlace}
       routePath={order.routePath}
+      route={getLegRoute(order, legs)}
       cars={cars}
       selectedCarId={selectedTripId}
       onSelectCar={hasSeveralCars ? onSelectTrip : undefined}
-      focus={getFocusPoints(order, selectedTrip ? [selectedTrip] : order.trips)}
+      focus={legs.flatMap((leg) => [leg.car, leg.target])}
       focusKey={`${getOrderStatus(order)} ${selectedTripId}`}
       padding={padding}
     />

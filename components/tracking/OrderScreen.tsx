@@ -13,34 +13,18 @@ import { CallDispatcherButton } from '@/components/support/CallDispatcherButton'
 import { PaymentSheet } from '@/components/trips/PaymentSheet';
 import { PriceSection } from '@/components/trips/PriceSection';
 import { ReorderButtons } from '@/components/trips/ReorderButtons';
+import { TripRating } from '@/components/trips/TripRating';
 import type { Order } from '@/domain/contracts/order';
 import { isOrderOpen } from '@/domain/order-state';
 import { useOrder } from '@/hooks/orders';
-import { useShareText } from '@/hooks/use-share-text';
 import { hasErrorCode } from '@/lib/api-error';
-import { CancelButton } from './CancelButton';
+import { OpenOrderActions } from './OpenOrderActions';
 import { OrderAlerts } from './OrderAlerts';
 import { OrderCars } from './OrderCars';
 import { OrderFacts } from './OrderFacts';
 import { RideLayout } from './RideLayout';
-import { getWording } from './status-appearance';
 import { TripTimeline } from './TripTimeline';
 import { WishesSection } from './WishesSection';
-
-function ShareLinkButton({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const shareText = useShareText();
-  if (!order.trackingUrl || !isOrderOpen(order.state)) return null;
-  const text = t(`tracking.${getWording(order.class)}.shareText`, { url: order.trackingUrl });
-  return (
-    <IconButton
-      icon="share"
-      variant="floating"
-      label={t('tracking.share')}
-      onPress={() => shareText(text, t('tracking.linkCopied'))}
-    />
-  );
-}
 
 function OrderDetails({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -61,19 +45,16 @@ function OrderDetails({ order }: { order: Order }) {
           onPress={() => navigateBack('/trips')}
         />
       }
-      actions={
-        <>
-          <ShareLinkButton order={order} />
-          <CallDispatcherButton variant="floating" />
-        </>
-      }
+      actions={<CallDispatcherButton variant="floating" />}
     >
       {(selection) => (
         <>
           <OrderAlerts order={order} onChangePayment={openPaymentSheet} />
+          {onlyTrip?.state === 'done' && <TripRating order={order} trip={onlyTrip} />}
+          {order.state === 'completed' && priceSection}
           {!isOpen && <ReorderButtons order={order} />}
           <OrderCars order={order} {...selection} />
-          {order.state === 'completed' && priceSection}
+          {isOpen && <OpenOrderActions order={order} />}
           <OrderFacts order={order} />
           <WishesSection order={order} />
           {isOpen && priceSection}
@@ -84,7 +65,6 @@ function OrderDetails({ order }: { order: Order }) {
               </Card>
             </Section>
           )}
-          <CancelButton order={order} />
           {isChangingPayment && <PaymentSheet order={order} onClose={() => setIsChangingPayment(false)} />}
         </>
       )}

@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/core/IconButton';
+import { Icon } from '@/components/core/Icon';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
 import { colors, layout, radii, space } from '@/constants/theme';
 import type { TrackedOrder } from '@/domain/contracts/tracking';
 import { isOrderOpen } from '@/domain/order-state';
@@ -16,8 +17,8 @@ const HEADER_HEIGHT = layout.touchTarget + 2 * space.md;
 const PANEL_OVERLAP = radii.xl;
 /** Fractions of the window height. */
 const MAP_HEIGHTS = { finished: 0.36, open: 0.46, expanded: 0.82 };
-const MIN_MAP_HEIGHT = 250;
-const MAX_WINDOW_HEIGHT = 960;
+const MIN_MAP_HEIGHT = 270;
+const MAX_WINDOW_HEIGHT = 860;
 
 interface RideLayoutProps {
   order: TrackedOrder;
@@ -66,19 +67,18 @@ export function RideLayout({ order, leading, actions, children }: RideLayoutProp
           <OrderMap
             order={order}
             {...selection}
-            padding={{ top: insets.top + HEADER_HEIGHT - space.xl, bottom: PANEL_OVERLAP }}
-          />
-        </View>
-        <View style={[styles.column, styles.mapControls, { top: insets.top + HEADER_HEIGHT }]}>
-          <IconButton
-            icon={isMapExpanded ? 'chevron-up' : 'expand'}
-            variant="floating"
-            label={t(isMapExpanded ? 'tracking.collapseMap' : 'tracking.expandMap')}
-            onPress={() => setIsMapExpanded(!isMapExpanded)}
+            padding={{ top: insets.top + HEADER_HEIGHT - space.md, bottom: PANEL_OVERLAP }}
           />
         </View>
         <View style={[styles.column, styles.panel]}>
           <StatusHero order={order} />
+          <Touchable
+            aria-label={t(isMapExpanded ? 'tracking.collapseMap' : 'tracking.expandMap')}
+            onPress={() => setIsMapExpanded(!isMapExpanded)}
+            style={styles.mapToggle}
+          >
+            <Icon name={isMapExpanded ? 'chevron-up' : 'chevron-down'} color={colors.inkMuted} />
+          </Touchable>
           <Column gap="xl" style={[styles.content, { paddingBottom: insets.bottom + space.xxl }]}>
             {children(selection)}
           </Column>
@@ -109,11 +109,14 @@ const styles = StyleSheet.create({
     borderColor: colors.lineStrong,
     backgroundColor: colors.panel,
   },
-  mapControls: {
+  mapToggle: {
     position: 'absolute',
-    alignItems: 'flex-end',
-    paddingHorizontal: layout.margin,
-    pointerEvents: 'box-none',
+    top: 0,
+    width: 2 * layout.touchTarget,
+    height: layout.touchTarget,
+    alignItems: 'center',
+    alignSelf: 'center',
+    paddingTop: space.xxs,
   },
   panel: {
     marginTop: -PANEL_OVERLAP,

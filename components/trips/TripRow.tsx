@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
+import { Icon } from '@/components/core/Icon';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { getStatusTitle, STATUS_APPEARANCES } from '@/components/tracking/status-appearance';
@@ -19,6 +20,7 @@ export const TripRow = memo(function TripRow({ order }: { order: OrderSummary })
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormat();
   const status = getOrderStatus(order);
+  const pickupText = formatDateTime(getPickupAt(order));
   const captionParts = [
     t(`catalog.class.${order.class}`),
     order.carCount > 1 && t('trips.carCount', { count: order.carCount }),
@@ -29,19 +31,25 @@ export const TripRow = memo(function TripRow({ order }: { order: OrderSummary })
     <Card onPress={() => router.push(`/orders/${order.id}`)} testID="trip-row">
       <Row>
         <Column fill gap="xxs">
-          <Text variant="heading">{formatDateTime(getPickupAt(order))}</Text>
+          <Text variant="heading">{pickupText.charAt(0).toUpperCase() + pickupText.slice(1)}</Text>
           <Text variant="caption" color={colors.inkMuted}>
             {captionParts.filter(Boolean).join(' · ')}
           </Text>
+          {order.purpose === 'business' && (
+            <Row gap="xs">
+              <Icon name="briefcase" size={14} color={colors.gold} />
+              <Text variant="captionStrong" color={colors.gold}>
+                {t('catalog.purpose.business')}
+              </Text>
+            </Row>
+          )}
         </Column>
         <CarIllustration serviceClass={order.class} width={84} />
       </Row>
       <RouteSummary origin={order.originPlace} destination={order.destPlace} isCompact />
       <Row gap="sm" wrap>
         <Badge dot label={getStatusTitle(status, order.class, t)} tone={STATUS_APPEARANCES[status].tone} />
-        {order.purpose === 'business' && (
-          <Badge icon="briefcase" tone="gold" label={t('catalog.purpose.business')} />
-        )}
+
         {status !== 'cancelled' && (
           <Text variant="heading" color={colors.gold} style={styles.total}>
             {formatMoney(order.total)}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,18 +11,26 @@ import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { Row } from '@/components/core/Stack';
 import { layout, space } from '@/constants/theme';
 import { PURPOSES, type Purpose } from '@/domain/enums';
-import { useOrderList, type OrderScope } from '@/hooks/orders';
+import { useOrderList, useOrderListTrimming, type OrderScope } from '@/hooks/orders';
 import { TripRow } from './TripRow';
 
 const SCOPES = ['upcoming', 'past'] as const;
+const OTHER_TAB_PATHS = ['/', '/profile'];
 
 export function TripsScreen() {
   const { t } = useTranslation();
-  const [scope, setScope] = useState<OrderScope>('upcoming');
+  const [chosenScope, setScope] = useState<OrderScope>();
   const [purpose, setPurpose] = useState<Purpose>();
   // Both lists load at once, so that switching is instant and both are cached for offline use.
   const queries = { upcoming: useOrderList('upcoming', purpose), past: useOrderList('past', purpose) };
-  const hasTrips = Boolean(queries[scope].data?.pages[0]?.items.length);
+  const countTrips = (listScope: OrderScope) => queries[listScope].data?.pages[0]?.items.length;
+  const scope = chosenScope ?? (countTrips('upcoming') === 0 && countTrips('past') ? 'past' : 'upcoming');
+  useOrderListTrimming(OTHER_TAB_PATHS.includes(usePathname()));
+
+  function choosePurpose(nextPurpose?: Purpose) {
+    setScope(scope);
+    setPurpose(nextPurpose);
+  }
 
   const filter = (
     <Row role="radiogroup" aria-label={t('trips.purpose.label')} gap="sm" wrap>
@@ -32,7 +40,7 @@ export function TripsScreen() {
           role="radio"
           label={t(`trips.purpose.${value ?? 'all'}`)}
           selected={value === purpose}
-          onPress={() => setPurpose(value)}
+          onPress={() => choosePurpose(value)}
         />
       ))}
     </Row>
@@ -43,7 +51,7 @@ export function TripsScreen() {
       icon="briefcase"
       title={t(`trips.empty.${purpose}`)}
       message={t('trips.empty.filtered')}
-      action={{ label: t('trips.empty.showAll'), onPress: () => setPurpose(undefined) }}
+      action={{ label: t('trips.empty.showAll'), onPress: () => choosePurpose() }}
     />
   ) : (
     <EmptyState
@@ -68,7 +76,7 @@ export function TripsScreen() {
         query={queries[scope]}
         getKey={(order) => order.id}
         renderItem={(order) => <TripRow order={order} />}
-        header={hasTrips || purpose ? filter : undefined}
+        header={countTrips(scope) || purpose ? filter : undefined}
         empty={empty}
       />
     </Screen>

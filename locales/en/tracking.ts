@@ -45,7 +45,7 @@ export const tracking = {
     on_trip: 'Arriving around\u00A0{{time}}',
   },
   cancelReason: {
-    passenger_request: 'At your request. Nothing to pay',
+    passenger_request: 'There is nothing to pay',
     no_show: 'Nobody came to the car',
     no_car: 'Sorry, no car was available',
     declined: 'The dispatcher could not confirm the order',
@@ -67,7 +67,8 @@ export const tracking = {
   positionUpdating: 'Car position is updating',
   expandMap: 'Expand the map',
   collapseMap: 'Collapse the map',
-  share: 'Share the tracking link',
+  share: 'Share',
+  shareLabel: 'Share the tracking link',
   linkCopied: 'Link copied',
   waiting: {
     free: 'Free waiting',

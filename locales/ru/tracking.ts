@@ -45,7 +45,7 @@ export const tracking = {
     on_trip: 'Прибытие около\u00A0{{time}}',
   },
   cancelReason: {
-    passenger_request: 'По вашей просьбе. Платить не нужно',
+    passenger_request: 'Платить ничего не нужно',
     no_show: 'Водитель никого не дождался',
     no_car: 'Простите, не нашли свободную машину',
     declined: 'Диспетчер не смог подтвердить заказ',
@@ -67,7 +67,8 @@ export const tracking = {
   positionUpdating: 'Положение машины обновляется',
   expandMap: 'Развернуть карту',
   collapseMap: 'Свернуть карту',
-  share: 'Поделиться ссылкой на заказ',
+  share: 'Поделиться',
+  shareLabel: 'Поделиться ссылкой на заказ',
   linkCopied: 'Ссылка скопирована',
   waiting: {
     free: 'Бесплатное ожидание',

@@ -22,10 +22,13 @@ interface SketchEntry {
 }
 
 const AREA_KINDS = ['park', 'lake', 'airfield'];
+const AREA_ROUNDNESS = 0.5;
 /** The ring roads whose interior is filled, by English name. */
 const RING_FILL_KINDS: Partial<Record<string, string>> = { MKAD: 'urban', 'Garden Ring': 'center' };
 /** The gazetteer lists city districts as towns. Within this radius `labels.json` names them instead. */
 const CITY_RADIUS_KM = 21;
+const INNER_CITY_RADIUS_KM = 15.5;
+const RESIDENTS_PER_SQUARE_KM = 6000;
 
 function parsePoints(points: string): Position[] {
   return points.split(' ').map((pair) => pair.split(',').map(Number).reverse());
@@ -39,7 +42,7 @@ function createGeometry({ kind, points }: SketchEntry): Geometry {
   const [first = [], ...others] = parsePoints(points);
   if (others.length === 0) return { type: 'Point', coordinates: first };
   return AREA_KINDS.includes(kind)
-    ? { type: 'Polygon', coordinates: [smoothLine([first, ...others, first])] }
+    ? { type: 'Polygon', coordinates: [smoothLine([first, ...others, first], AREA_ROUNDNESS)] }
     : { type: 'LineString', coordinates: smoothLine([first, ...others]) };
 }
 
@@ -66,6 +69,17 @@ function createVillages(language: Language): Feature[] {
     );
 }
 
+/** Each town's built-up area, as a circle sized by its population. */
+function createSettlements(): Feature[] {
+  return regionTowns
+    .filter((town) => getDistanceKm(town, MOSCOW_CENTER) > INNER_CITY_RADIUS_KM)
+    .map(({ lat, lng, population }) => ({
+      type: 'Feature',
+      properties: { kind: 'settlement', radiusKm: Math.sqrt(population / RESIDENTS_PER_SQUARE_KM / Math.PI) },
+      geometry: { type: 'Point', coordinates: [lng, lat] },
+    }));
+}
+
 export function createSketchFeatures(language: Language): FeatureCollection {
   const entries: SketchEntry[] = [...nature, ...roads, ...streets, ...labels];
   return {
@@ -73,6 +87,7 @@ export function createSketchFeatures(language: Language): FeatureCollection {
     features: [
       createFeature('region', { type: 'Polygon', coordinates: [regionBorder] }),
       ...createRingFills(),
+      ...createSettlements(),
       ...entries.map((entry) => createFeature(entry.kind, createGeometry(entry), entry[language])),
       ...createVillages(language),
     ],

@@ -65,12 +65,31 @@ const ALONG_LINE: SymbolLayout = {
   'text-size': 10.5,
   'text-padding': 1,
 };
+/** At zoom 13, with a margin for the blurred edge. */
+const SETTLEMENT_PIXELS_PER_KM = 260;
 const STRONG_FONT = [fontFamilies.strong];
 
 /** In paint order. Of two labels that collide, the later one is shown. */
 export const SKETCH_LAYERS: LayerSpecification[] = [
   { id: 'background', type: 'background', paint: { 'background-color': mapColors.outside } },
   createFill('region', mapColors.land),
+  {
+    ...selectKind('settlement', 'circle', 6, 13),
+    type: 'circle',
+    paint: {
+      'circle-color': mapColors.center,
+      'circle-blur': 0.6,
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        0,
+        13,
+        ['*', ['get', 'radiusKm'], SETTLEMENT_PIXELS_PER_KM],
+      ],
+    },
+  },
   createFill('urban', mapColors.city),
   createFill('center', mapColors.center),
   // The grid shows that the map moves where the sketch has no detail.
@@ -94,7 +113,7 @@ export const SKETCH_LAYERS: LayerSpecification[] = [
   createLine('avenue', mapColors.avenue, scaleByZoom(0, 1.3, 11), 8.5),
   createLine('highway', mapColors.avenue, scaleByZoom(0.7, 2, 13)),
   createLine('ring', mapColors.ring, scaleByZoom(1, 2.6, 15)),
-  createLabel('village', mapColors.districtLabel, [10], { 'text-padding': 16 }),
+  createLabel('village', mapColors.districtLabel, [9], { 'text-padding': 16 }),
   createLabel('street', mapColors.districtLabel, [12.6], ALONG_LINE),
   createLabel('stream', mapColors.waterLabel, [12.6], ALONG_LINE),
   createLabel('river', mapColors.waterLabel, [11], ALONG_LINE),
@@ -111,7 +130,7 @@ export const SKETCH_LAYERS: LayerSpecification[] = [
   createLabel('ring', mapColors.streetLabel, [9.5], ALONG_LINE),
   createLabel('metro', mapColors.streetLabel, [12], { ...placeUnderIcon('sketch:metro'), 'text-size': 10 }),
   createLabel('station', mapColors.transportLabel, [11.4], placeUnderIcon('sketch:station')),
-  createLabel('landmark', mapColors.landmarkLabel, [11], placeUnderIcon('sketch:landmark')),
+  createLabel('landmark', mapColors.landmarkLabel, [10.4], placeUnderIcon('sketch:landmark')),
   createLabel('town', mapColors.streetLabel, [6.5], { 'text-size': scaleByZoom(10.5, 13, 16) }),
   createLabel('airport', mapColors.transportLabel, [7.5], placeUnderIcon('sketch:airport')),
   createLabel('city', mapColors.townLabel, [0, 9.8], {

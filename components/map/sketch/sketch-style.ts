@@ -8,12 +8,13 @@ export const SKETCH_ATTRIBUTION = 'Natural Earth · GeoNames';
 
 /** The sketch has less detail farther from the center, so the camera stays higher there. */
 const DETAIL_ZONES = [
-  { radiusKm: 3, zoom: 13.1 },
-  { radiusKm: 7, zoom: 12.3 },
-  { radiusKm: 18, zoom: 11.6 },
-  { radiusKm: 150, zoom: 10.8 },
+  { radiusKm: 3, zoom: 12.8 },
+  { radiusKm: 7, zoom: 12 },
+  { radiusKm: 18, zoom: 11 },
+  { radiusKm: 50, zoom: 10 },
+  { radiusKm: 150, zoom: 9 },
 ];
-const REMOTE_ZOOM = 8;
+const REMOTE_ZOOM = 7;
 
 /** The highest zoom at which the sketch still fills a screen around `point`. */
 export function getSketchDetailZoom(point: Coordinates): number {

@@ -15,8 +15,9 @@ function getDirection(from: Position, to: Position): [number, number] {
 /**
  * Returns a cubic Hermite spline through every point, so junctions stay joined. Tangents are scaled by
  * each segment's length, which prevents overshoot where a short segment meets a long one.
+ * A `roundness` below 1 keeps more of each corner.
  */
-export function smoothLine(points: readonly Position[]): Position[] {
+export function smoothLine(points: readonly Position[], roundness = 1): Position[] {
   const isClosed = String(points[0]) === String(points.at(-1));
   const tangents = points.map((point, index) => {
     const previous = points[index - 1] ?? (isClosed ? points.at(-2) : undefined) ?? point;
@@ -30,7 +31,7 @@ export function smoothLine(points: readonly Position[]): Position[] {
     const end = points[index + 1];
     if (!end) return [start];
     const offset = getOffset(start, end);
-    const length = Math.hypot(...offset);
+    const length = Math.hypot(...offset) * roundness;
     return Array.from({ length: STEPS_PER_SEGMENT }, (_, step) => {
       const t = step / STEPS_PER_SEGMENT;
       return start.map(

@@ -64,10 +64,14 @@ export function WebMap(props: MapCanvasProps) {
 const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
-    left: space.xl,
+    left: space.xxl,
     maxWidth: '70%',
+    marginBottom: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    backgroundColor: mapColors.land,
     fontSize: 9,
-    lineHeight: 18,
+    lineHeight: 14,
     pointerEvents: 'none',
   },
 });
