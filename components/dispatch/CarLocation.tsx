@@ -32,10 +32,17 @@ export function CarLocation({ trip }: { trip: Trip }) {
     });
   }
 
+  function describeSurroundings(): string {
+    if (!place) return t('dispatch.location.onMap');
+    if (!place.vicinity) return t('dispatch.location.near', { place: place.address });
+    const { label, distanceKm } = place.vicinity;
+    return t('dispatch.location.vicinity', { place: label, distance: formatDistance(distanceKm) });
+  }
+
   function describePosition(): string {
     if (!car) return t('dispatch.location.unknown');
     return joinDetails([
-      place ? t('dispatch.location.near', { place: place.address }) : t('dispatch.location.onMap'),
+      describeSurroundings(),
       isStale && car.positionAt && t('dispatch.location.stale', { time: formatTime(car.positionAt) }),
     ]);
   }

@@ -3,11 +3,11 @@ import type { Order, Trip } from '@/domain/contracts/order';
 import type { Place } from '@/domain/contracts/place';
 import type { Wish } from '@/domain/contracts/wish';
 
-const NAMED_PLACE_KINDS: Place['kind'][] = ['airport', 'terminal', 'station', 'metro'];
-
-/** Prefers the address, because a label can be a passenger's own, such as "Home". */
-export function describePlace({ kind, label, address }: Place): string {
-  return NAMED_PLACE_KINDS.includes(kind) ? label : address.replace(/^Москва, /, '');
+/** The label, unless it says too little: a passenger's own, such as "Home", or a street in another city. */
+export function describePlace({ label, address, inServiceArea }: Place): string {
+  return inServiceArea && address.toLowerCase().includes(label.toLowerCase())
+    ? label
+    : address.replace(/^Москва, /, '');
 }
 
 export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
@@ -44,5 +44,5 @@ function describeUnmetWish(t: TFunction, wish: Wish): string {
 export function describeUnmetWishes(t: TFunction, order: Order, unmetWishIds: readonly string[]) {
   return order.wishes
     .filter((wish) => unmetWishIds.includes(wish.id))
-    .map((wish) => ({ id: wish.id, text: describeUnmetWish(t, wish) }));
+    .map((wish) => ({ id: wish.id, name: t(`catalog.wish.${wish.code}`), text: describeUnmetWish(t, wish) }));
 }

@@ -15,7 +15,7 @@ export const fleet = {
   acceptsPets: 'Takes pets',
   hasElderlyTraining: 'Trained to help the elderly',
   rating: 'rated\u00A0{{rating}}',
-  equipment: { seats: 'Seats {{categories}}', pets: 'Pets', elderly: 'Elderly help' },
+  equipment: { seats: 'Seat groups {{categories}}', pets: 'Pets', elderly: 'Elderly help' },
   statuses: { blocked: 'Blocked', onTrip: 'On a trip', onShift: 'On shift', offShift: 'Off shift' },
   block: { action: 'Block', title: 'Block this person?' },
   unblock: {

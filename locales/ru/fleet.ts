@@ -15,7 +15,7 @@ export const fleet = {
   acceptsPets: 'Возит животных',
   hasElderlyTraining: 'Обучен помогать пожилым',
   rating: 'оценка\u00A0{{rating}}',
-  equipment: { seats: 'Кресла {{categories}}', pets: 'Животные', elderly: 'Помощь пожилым' },
+  equipment: { seats: 'Кресла гр.\u00A0{{categories}}', pets: 'Животные', elderly: 'Помощь пожилым' },
   statuses: { blocked: 'Блокировка', onTrip: 'На заказе', onShift: 'На смене', offShift: 'Не на смене' },
   block: { action: 'Заблокировать', title: 'Заблокировать?' },
   unblock: {

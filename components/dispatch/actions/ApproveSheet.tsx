@@ -54,7 +54,6 @@ export function ApproveSheet({ order, onClose }: OrderActionProps) {
           value={priceText}
           error={form.getFieldError('price')}
           onChangeText={setPriceText}
-          onSubmitEditing={form.submit}
         />
       )}
       <DetailRow

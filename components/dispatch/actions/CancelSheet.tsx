@@ -56,7 +56,6 @@ export function CancelSheet({ order, trip, onClose }: OrderActionProps & { trip?
         value={comment}
         error={form.getFieldError('comment')}
         onChangeText={setComment}
-        onSubmitEditing={form.submit}
       />
     </FormSheet>
   );

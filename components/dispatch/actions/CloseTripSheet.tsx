@@ -37,7 +37,6 @@ export function CloseTripSheet({ order, trip, onClose }: TripActionProps) {
         value={comment}
         error={form.getFieldError('comment')}
         onChangeText={setComment}
-        onSubmitEditing={form.submit}
       />
     </FormSheet>
   );

@@ -57,10 +57,11 @@ export function ConfirmAssignmentDialog({
       {unmetWishes.length > 0 && (
         <Column gap="sm">
           <Banner tone="warning" message={t('dispatch.assign.overrideHint')} />
-          {unmetWishes.map(({ id, text }) => (
+          {unmetWishes.map(({ id, name, text }) => (
             <Checkbox
               key={id}
-              label={text}
+              label={name}
+              description={text}
               checked={overriddenWishIds.includes(id)}
               onChange={(isChecked) => setOverridden(id, isChecked)}
             />

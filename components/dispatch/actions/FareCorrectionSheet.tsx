@@ -77,14 +77,12 @@ export function FareCorrectionSheet({ order, trip, onClose }: TripActionProps) {
         value={amountText}
         error={form.getFieldError('amount')}
         onChangeText={setAmountText}
-        onSubmitEditing={form.submit}
       />
       <Field
         label={t('dispatch.correction.comment')}
         value={comment}
         error={form.getFieldError('comment')}
         onChangeText={setComment}
-        onSubmitEditing={form.submit}
       />
       <Card>
         <DetailRow label={t('dispatch.correction.currentFare')} value={formatMoney(currentFare)} />

@@ -48,7 +48,6 @@ export function HandoverSheet({ order, trip, onClose }: TripActionProps) {
           value={recipientName}
           error={form.getFieldError('recipientName')}
           onChangeText={setRecipientName}
-          onSubmitEditing={form.submit}
         />
       )}
     </FormSheet>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/core/IconButton';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
-import { colors, space } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { formatPhone } from '@/domain/phone';
 import { useCallPhone } from '@/hooks/use-call-phone';
+import { joinDetails } from '../order-text';
 
 interface ContactRowProps {
   /** The person's part in the order. */
@@ -24,16 +24,9 @@ export function ContactRow({ caption, name, phone, actions }: ContactRowProps) {
     <Row gap="sm">
       <Column fill gap="xxs">
         {name ? <Text variant="bodyStrong">{name}</Text> : null}
-        <Row wrap gap="xxs" style={styles.details}>
-          <Text variant="caption" color={colors.inkMuted}>
-            {caption}
-          </Text>
-          {phone ? (
-            <Text selectable variant="caption" color={colors.inkSecondary}>
-              {formatPhone(phone)}
-            </Text>
-          ) : null}
-        </Row>
+        <Text selectable variant="caption" color={colors.inkMuted}>
+          {joinDetails([phone && formatPhone(phone), caption])}
+        </Text>
       </Column>
       {actions}
       {phone ? (
@@ -46,7 +39,3 @@ export function ContactRow({ caption, name, phone, actions }: ContactRowProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { columnGap: space.sm },
-});

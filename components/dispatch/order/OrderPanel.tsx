@@ -68,5 +68,5 @@ export function OrderPanel({ orderId, map, onClose }: OrderPanelProps) {
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  content: { gap: space.lg, paddingHorizontal: layout.margin, paddingBottom: space.xxl },
+  content: { gap: space.lg, paddingHorizontal: layout.margin, paddingTop: 14, paddingBottom: space.xxl },
 });

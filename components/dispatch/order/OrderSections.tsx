@@ -10,7 +10,9 @@ import { RouteSummary } from '@/components/trips/RouteSummary';
 import { WishList } from '@/components/wishes/WishList';
 import { colors, space } from '@/constants/theme';
 import { canAmendOrder, canEditWishes } from '@/domain/order-state';
+import { getPickupAt } from '@/domain/schedule';
 import { useFormat } from '@/hooks/use-format';
+import { getPaymentTitle } from '@/lib/payment-text';
 import { DetailRow } from '../DetailRow';
 import { joinDetails } from '../order-text';
 import type { OrderSectionProps } from './order-section-props';
@@ -34,8 +36,11 @@ export function RouteSection({ order, onAction }: OrderSectionProps) {
   const { formatDateTime, formatDistance, formatDuration } = useFormat();
   const details = [
     {
-      name: order.scheduledAt ? 'pickup' : 'orderedAt',
-      value: formatDateTime(order.scheduledAt ?? order.createdAt),
+      name: 'pickup',
+      value: joinDetails([
+        !order.scheduledAt && t('dispatch.order.immediate'),
+        formatDateTime(getPickupAt(order)),
+      ]),
     },
     { name: 'length', value: joinDetails([formatDistance(order.km), formatDuration(order.minutes)]) },
     { name: 'source', value: order.routeRequestId && t('dispatch.queue.regularRide') },
@@ -103,7 +108,6 @@ export function WishesSection({ order, onAction }: OrderSectionProps) {
 export function PaymentSection({ order, onAction }: OrderSectionProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { kind, cardLast4, companyName } = order.payment;
   const isEditable = canAmendOrder(order.trips) && order.passenger !== null;
   const price = formatMoney(order.estimate);
 
@@ -121,10 +125,7 @@ export function PaymentSection({ order, onAction }: OrderSectionProps) {
     >
       <Card>
         <Column gap="sm">
-          <DetailRow
-            label={t('dispatch.order.paymentMethod')}
-            value={joinDetails([t(`catalog.paymentKind.${kind}`), cardLast4, companyName])}
-          />
+          <DetailRow label={t('dispatch.order.paymentMethod')} value={getPaymentTitle(t, order.payment)} />
           {order.costCenter ? (
             <DetailRow label={t('dispatch.order.costCenter')} value={order.costCenter} />
           ) : null}

@@ -44,7 +44,7 @@ export function PlacedOrder({ order, phone, onEndCall, onAnotherOrder }: PlacedO
             />
             <DetailRow isTotal label={t('dispatch.order.total')} value={formatMoney(order.total)} />
           </Card>
-          <Button label={t('dispatch.phoneOrder.openInQueue')} onPress={continueInQueue} />
+          <Button label={t('dispatch.phoneOrder.goToOrder')} onPress={continueInQueue} />
           <Button variant="secondary" label={t('dispatch.phoneOrder.endCall')} onPress={onEndCall} />
           <Button variant="ghost" label={t('dispatch.phoneOrder.anotherOrder')} onPress={onAnotherOrder} />
         </Column>

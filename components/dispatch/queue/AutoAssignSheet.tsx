@@ -49,7 +49,6 @@ export function AutoAssignSheet({
           value={delayText}
           error={form.getFieldError('delaySeconds')}
           onChangeText={setDelayText}
-          onSubmitEditing={form.submit}
         />
       )}
       <Banner message={t('dispatch.autoAssign.rules')} />

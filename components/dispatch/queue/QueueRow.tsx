@@ -13,7 +13,7 @@ import { getMinutesBetween } from '@/domain/moscow-time';
 import { isOrderOpen } from '@/domain/order-state';
 import { getPickupAt } from '@/domain/schedule';
 import { useFormat } from '@/hooks/use-format';
-import { listAttentionItems } from '../attention';
+import { listAttentionItems, type AttentionItem } from '../attention';
 import { describeClass, describePlace, joinDetails } from '../order-text';
 import { OrderProgressBadge } from '../OrderProgressBadge';
 
@@ -32,6 +32,13 @@ export const QueueRow = memo(function QueueRow({ order, now, isSelected, onSelec
     ...order.wishCodes.map((code) => ({ name: WISH_ICONS[code], label: t(`catalog.wish.${code}`) })),
     ...(order.isRegularRide ? [{ name: 'repeat', label: t('dispatch.queue.regularRide') } as const] : []),
   ];
+
+  function describeAttention({ code }: AttentionItem): string {
+    const [reviewReason] = order.reviewReasons;
+    return code === 'awaiting_approval' && reviewReason
+      ? t(`dispatch.queue.approvals.${reviewReason}`)
+      : t(`dispatch.alerts.${code}.title`);
+  }
 
   function describePickupTime(): string {
     if (order.scheduledAt || !isOrderOpen(order.state)) return formatDateTime(getPickupAt(order));
@@ -78,7 +85,7 @@ export const QueueRow = memo(function QueueRow({ order, now, isSelected, onSelec
             tone={attentionItem.tone}
             icon={attentionItem.tone === 'danger' ? 'alert-circle' : 'flag'}
             label={joinDetails([
-              t(`dispatch.alerts.${attentionItem.code}.title`),
+              describeAttention(attentionItem),
               otherAttentionItems.length > 0 && `+${otherAttentionItems.length}`,
             ])}
           />
