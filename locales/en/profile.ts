@@ -58,7 +58,7 @@ export const profile = {
     tripTitle: 'Rate the trip',
     appTitle: 'Rate the app',
     appHint: 'Tell us what to improve',
-    order: 'Order #{{number}}',
+    order: 'Order No.\u00A0{{number}}',
     tripQuestion: 'How was your trip?',
     appQuestion: 'How do you like Kareta?',
     grades: {
@@ -97,7 +97,7 @@ export const profile = {
     commentHint: 'A request commits you to nothing: you agree the price and terms with the dispatcher.',
     send: 'Send request',
     sent: 'Request sent',
-    number: 'Request #{{number}}',
+    number: 'Request No.\u00A0{{number}}',
     term_one: '{{count}} month from {{date}}',
     term_other: '{{count}} months from {{date}}',
     states: { new: 'New', contacted: 'Contacted', closed: 'Closed' },
@@ -107,7 +107,7 @@ export const profile = {
     },
     reply: 'Dispatcher’s reply',
     withdraw: 'Withdraw request',
-    withdrawTitle: 'Withdraw request #{{number}}?',
+    withdrawTitle: 'Withdraw request No.\u00A0{{number}}?',
     withdrawMessage: 'The dispatcher will stop working on it. You can send a new one at any time.',
   },
   deletion: {

@@ -1,4 +1,4 @@
-import writeExcelFile, { type Cell, type Row } from 'write-excel-file/node';
+import type { Cell, Row } from 'write-excel-file/node';
 import type { StatementLine } from '@/domain/contracts/companies';
 import type { Language } from '@/domain/enums';
 import { sumMoney } from '@/domain/money';
@@ -13,6 +13,7 @@ import type { ServerContext } from '@/server/context';
 import { getCompany } from './load-companies';
 import { listStatementLines } from './statement';
 import { STATEMENT_LABELS, type StatementLabels } from './statement-labels';
+import { writeWorkbook } from './write-workbook';
 
 const MONEY_FORMAT = '#,##0.00';
 const TRIP_COLUMNS = [
@@ -34,7 +35,7 @@ const sumFares = (lines: StatementLine[]) => sumMoney(lines.map((line) => line.f
 
 /** The text format keeps a value such as `=1+1` from becoming a formula, even when the cell is edited. */
 function createTextCell(value: string | null): Cell {
-  return value ? { value, type: String, format: '@' } : null;
+  return value ? { value, format: '@' } : null;
 }
 
 /** A spreadsheet date has no time zone, and the writer stores a Date's UTC fields. */
@@ -128,9 +129,5 @@ export async function createStatementWorkbook(
   ]);
   const labels = STATEMENT_LABELS[language];
   const heading = { operatorName: context.config.operatorName, companyName: company.name, month };
-  const workbook = writeExcelFile([
-    createTripsSheet(lines, labels),
-    createSummarySheet(lines, labels, heading),
-  ]);
-  return new Uint8Array(await workbook.toBuffer());
+  return writeWorkbook([createTripsSheet(lines, labels), createSummarySheet(lines, labels, heading)]);
 }

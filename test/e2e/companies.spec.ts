@@ -34,7 +34,7 @@ test('an employee links a new company and the accountant gets the month’s stat
   });
   await createRide(server, { state: 'done', passenger });
   await consolePage.reload();
-  await expect(consolePage.getByText(`Order #${order.number}`)).toBeVisible();
+  await expect(consolePage.getByText(`Order No. ${order.number}`)).toBeVisible();
   const [download] = await Promise.all([
     consolePage.waitForEvent('download'),
     consolePage.getByRole('button', { name: 'Download .xlsx' }).click(),
