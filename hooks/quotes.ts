@@ -12,5 +12,8 @@ export function useQuote(originPlace: Place | null, destPlace: Place | null) {
         ? ({ signal }) =>
             api.request('POST /quotes', { body: { class: 'comfort_plus', originPlace, destPlace }, signal })
         : skipToken,
+    // A background refetch could change the price just before a tap. The server reports a change instead.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+    gcTime: 0,
   });
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { AddressField } from '@/components/address/AddressField';
 import { AddressSearch } from '@/components/address/AddressSearch';
-import { EnterKeyContext } from '@/components/core/Form';
 import { ListGroup } from '@/components/core/ListGroup';
 import type { Place } from '@/domain/contracts/place';
 import type { SectionProps } from './section-props';
@@ -28,8 +27,7 @@ export function RouteSection({
   }
 
   return (
-    // Enter in the address search must not submit the order.
-    <EnterKeyContext value={undefined}>
+    <>
       <ListGroup>
         <AddressField
           target="origin"
@@ -57,6 +55,6 @@ export function RouteSection({
           onClose={() => setSearchTarget(null)}
         />
       )}
-    </EnterKeyContext>
+    </>
   );
 }

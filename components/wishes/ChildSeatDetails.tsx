@@ -48,6 +48,7 @@ export function ChildSeatDetails({ categories, onChange }: ChildSeatDetailsProps
           }
           value={category}
           options={options}
+          testID="seat-category"
           onChange={(newCategory) => setCategory(index, newCategory)}
         />
       ))}

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, getSubmitButton, test } from '@/test/e2e/support/order-builder';
+import { TARIFF } from '@/test/fakes/fixtures';
 import { buildPlace } from '@/test/fakes/order-draft';
 import { createCompanyAccount } from '@/test/server/support/company-accounts';
 import { createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
-import { createDriver, createPassenger } from '@/test/server/support/users';
+import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { captureScreen } from './support/capture-screen';
 
 const LONG_PLACE = buildPlace({
@@ -101,4 +102,20 @@ test('failed submit and offline', async ({ openBuilder, server, t }) => {
   await page.context().setOffline(true);
   await expect(getSubmitButton(page)).toBeDisabled();
   await captureScreen(page, 'booking-offline');
+});
+
+test.describe('with its own tariffs', () => {
+  test.use({ serverOptions: {} });
+
+  test('changed price', async ({ openBuilder, server }) => {
+    const page = await openBuilder(await createPassenger(server));
+    const dispatcher = await createDispatcher(server);
+    await dispatcher.api.request('PUT /dispatch/tariffs/:class', {
+      params: { class: 'comfort_plus' },
+      body: TARIFF,
+    });
+    await getSubmitButton(page).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScreen(page, 'booking-price-changed');
+  });
 });

@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { buildStoredDraft } from '@/test/fakes/order-draft';
 import type { OrderDraft } from '@/lib/order-draft';
+import type { TestClock } from '@/test/server/support/clock';
 import type { TestPassenger } from '@/test/server/support/users';
 import { expect, test as baseTest } from './fixtures';
 
@@ -9,20 +10,33 @@ export { expect } from './fixtures';
 type OpenBuilder = (
   passenger: TestPassenger,
   draft?: Partial<OrderDraft>,
-  options?: { timezoneId: string },
+  options?: { timezoneId?: string; clock?: TestClock },
 ) => Promise<Page>;
+
+/** The app takes the time from the Date header, which Node fills from the real clock. */
+function overrideDateHeader(page: Page, clock: TestClock) {
+  return page.route('**/api/**', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, headers: { ...response.headers(), date: clock.now().toUTCString() } });
+  });
+}
 
 export const test = baseTest.extend<{ openBuilder: OpenBuilder }>({
   /** Opens the builder on a stored draft, by default from Тверская 7 to Шереметьево, and waits for the price. */
-  openBuilder: ({ openApp }, provide) =>
-    provide(async (passenger, draft, options) => {
+  async openBuilder({ openApp }, provide) {
+    const pages: Page[] = [];
+    await provide(async (passenger, draft, { clock, ...options } = {}) => {
       // This page has the app's origin without loading the app.
       const page = await openApp(passenger, '/api/health', options);
-      await page.evaluate((entries) => Object.assign(localStorage, entries), buildStoredDraft(draft));
+      pages.push(page);
+      await page.evaluate((entries) => void Object.assign(localStorage, entries), buildStoredDraft(draft));
+      if (clock) await overrideDateHeader(page, clock);
       await page.goto('/order/new');
       await expect(getSubmitButton(page)).toContainText('₽');
       return page;
-    }),
+    });
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
+  },
 });
 
 export function getSubmitButton(page: Page) {
@@ -42,4 +56,10 @@ export async function submitOrder(page: Page, passenger: TestPassenger) {
 
 export async function listOrders(passenger: TestPassenger) {
   return (await passenger.api.request('GET /orders', { query: {} })).items;
+}
+
+/** Parses the amount that ends the text of `locator`, such as `3 032 ₽`. */
+export async function readRoubles(locator: Locator): Promise<number> {
+  const [amount] = /[\d\u00A0]+₽$/.exec((await locator.innerText()).trim())!;
+  return Number(amount.replace(/\D/g, ''));
 }
