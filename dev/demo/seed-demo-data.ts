@@ -7,9 +7,10 @@ import { seedOpenRequests, seedPastRide } from './seed-orders';
 import { seedPlaces } from './seed-places';
 
 const HISTORY_DAYS = 40;
-// Otherwise the SMS notices of the past rides would all be sent at the first start.
-const DISCARD_JOBS_SQL =
-  'SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))';
+// Otherwise the first start would send the SMS of every past ride and show their notices as unread.
+const SETTLE_HISTORY_SQL = `
+  SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs));
+  UPDATE notices SET read_at = created_at`;
 
 /** Goes through the API of a temporary server with its clock set back, so the data obeys every rule. */
 export async function seedDemoData(config: Config): Promise<void> {
@@ -24,7 +25,7 @@ export async function seedDemoData(config: Config): Promise<void> {
     await seedPlaces(server.context.pool);
     const accounts = await seedAccounts(server);
     for (const ride of PAST_RIDES) await seedPastRide(server, clock, accounts, ride);
-    await server.context.client.query(DISCARD_JOBS_SQL);
+    await server.context.client.query(SETTLE_HISTORY_SQL);
     clock.time = new Date();
     await seedOpenRequests(accounts);
   } finally {
