@@ -62,6 +62,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These run in Node, where nothing inlines environment variables.
+    files: ['{server,scripts,bench,test,dev/server}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['server/**'],
     ignores: ['server/commands/**'],
     rules: { 'no-console': 'error' },

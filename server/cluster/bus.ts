@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import { createFrameReader, splitIntoFrames } from './frames';
 import { openNotifyChannel } from './notify-channel';
