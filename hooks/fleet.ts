@@ -72,9 +72,6 @@ export function useSaveTariff(serviceClass: ServiceClass) {
   return useMutation({
     mutationFn: (body: TariffUpdate) =>
       api.request('PUT /dispatch/tariffs/:class', { params: { class: serviceClass }, body }),
-    onSuccess: () =>
-      Promise.all(
-        ['tariffs', 'quotes'].map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
-      ),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['tariffs'] }),
   });
 }

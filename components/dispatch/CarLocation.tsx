@@ -13,7 +13,7 @@ const STALENESS_CHECK_INTERVAL_MS = 10_000;
 /** Says where an active trip's car is, in words that can be read to a caller. */
 export function CarLocation({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const { formatDuration, formatTime } = useFormat();
+  const { formatDistance, formatDuration, formatTime } = useFormat();
   const now = useNow(STALENESS_CHECK_INTERVAL_MS);
   const car = toMapCar(trip);
   const nearestPlace = useNearestPlace(car).data;

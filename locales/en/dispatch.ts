@@ -275,9 +275,9 @@ export const dispatch = {
     confirm: 'Assign',
     done: 'Every car has a driver',
     reasons: {
-      no_free_driver:
-        'No driver of this class is free at that time. Assign a car of another class, or cancel the rest.',
-      no_fitting_driver: 'Some drivers are free, but none can meet the wishes. Choose a driver yourself.',
+      no_free_driver: 'No driver is free at that time. Offer the passenger another time or fewer cars.',
+      no_fitting_driver:
+        'The free drivers have another class or cannot meet the wishes. Choose a driver yourself.',
     },
     shortfall_one: '{{count}} car is still without a driver',
     shortfall_other: '{{count}} cars are still without a driver',

@@ -153,3 +153,17 @@ test('a failed cancellation is shown and keeps the comment', async () => {
   expect(await screen.findByText(createTranslator('en')('errors.codes.internal_error'))).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Road closed')).toBeOnTheScreen();
 });
+
+test('a car that is away from any address is described by its vicinity', async () => {
+  const position = { driverLat: 55.88, driverLng: 37.45, positionAt: new Date().toISOString() };
+  const order = buildDispatchOrder({ trips: [buildDispatchTrip({ state: 'en_route', ...position })] });
+  await renderOrder(order, {
+    'GET /places/nearest': {
+      ...order.originPlace,
+      kind: 'pin',
+      vicinity: { label: 'Химки', distanceKm: 1.2 },
+    },
+  });
+
+  expect(await screen.findByText('1.2 km from Химки')).toBeOnTheScreen();
+});

@@ -60,6 +60,17 @@ test('a known caller gets the order builder with their own payment methods', asy
   expect(await screen.findByText(/4242/)).toBeOnTheScreen();
 });
 
+test('an unfinished phone order comes back when the caller rings again', async () => {
+  await renderConsole('/dispatch/phone-order', { 'POST /dispatch/callers/lookup': { caller: CALLER } });
+  await lookUpCaller();
+  fireEvent.press(await screen.findByText(/4242/));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  await lookUpCaller();
+
+  expect(await screen.findByRole('radio', { name: /4242/ })).toBeChecked();
+});
+
 test('a staff member’s number is refused with the cause', async () => {
   const { api } = await renderConsole('/dispatch/phone-order');
   api.refuse('POST /dispatch/callers/lookup', 'validation_failed', { phone: 'phone_taken' });

@@ -22,7 +22,7 @@ test('filling 12 cars with 11 free drivers leaves one searching with the reason,
     await expect(panel.getByText('Assigned', { exact: true })).toHaveCount(11);
     await expect(panel.getByText('No driver', { exact: true })).toHaveCount(1);
     await expect(panel).toContainText('1 car is still without a driver');
-    await expect(panel).toContainText('No driver of this class is free at that time');
+    await expect(panel).toContainText('No driver is free at that time');
     await expect(getQueueRow(page, order)).toContainText('11 of 12 assigned');
   }
 

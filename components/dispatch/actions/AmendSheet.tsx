@@ -68,7 +68,6 @@ export function AmendSheet({ order, onClose }: OrderActionProps) {
       />
       <PickupTimePicker
         value={draft.scheduledAt}
-        preorderOnly={!origin.inServiceArea || !destination.inServiceArea}
         error={form.getFieldError('scheduledAt')}
         onChange={(scheduledAt) => addChanges({ scheduledAt })}
       />

@@ -39,7 +39,7 @@ export function ApproveSheet({ order, onClose }: OrderActionProps) {
       onClose={onClose}
     >
       <Card>
-        <RouteSummary isCompact origin={order.originPlace} destination={order.destPlace} />
+        <RouteSummary origin={order.originPlace} destination={order.destPlace} />
         <DetailRow
           label={describeClass(t, order)}
           value={joinDetails([formatDistance(order.km), formatDuration(order.minutes)])}

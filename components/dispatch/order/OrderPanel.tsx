@@ -29,6 +29,7 @@ export function OrderPanel({ orderId, map, onClose }: OrderPanelProps) {
   const { t } = useTranslation();
   const query = useDispatchOrder(orderId);
   const [action, setAction] = useState<OrderAction | null>(null);
+  const needsUrgentCall = query.data?.alerts.includes('nobody_came');
 
   return (
     <View role="region" aria-label={t('dispatch.order.label')} style={styles.panel}>
@@ -38,10 +39,11 @@ export function OrderPanel({ orderId, map, onClose }: OrderPanelProps) {
           {(order) => (
             <>
               <OrderAlerts order={order} />
+              {needsUrgentCall && <ContactsSection order={order} />}
               {map}
               <RouteSection order={order} onAction={setAction} />
               <CarsSection order={order} onAction={setAction} />
-              <ContactsSection order={order} />
+              {!needsUrgentCall && <ContactsSection order={order} />}
               <WishesSection order={order} onAction={setAction} />
               <PaymentSection order={order} onAction={setAction} />
               <HistorySection order={order} />

@@ -7,29 +7,34 @@ import { Tabs } from '@/components/core/Tabs';
 import { RideMap } from '@/components/map/RideMap';
 import { layout, radii, space } from '@/constants/theme';
 import type { Caller } from '@/domain/contracts/callers';
+import type { OrderRequest } from '@/domain/contracts/order-request';
 import { useCreatePhoneOrder } from '@/hooks/callers';
-import { createOrderDraft } from '@/lib/order-draft';
+import { createOrderDraft, type OrderDraft } from '@/lib/order-draft';
 import { useColumnCount } from '../use-column-count';
 import { CallerFavorites } from './CallerFavorites';
 import { CallerOrders } from './CallerOrders';
 import { FocusOnMount } from './FocusOnMount';
 import { PlacedOrder } from './PlacedOrder';
 
+interface CallerWorkspaceProps {
+  caller: Caller;
+  draft: OrderDraft;
+  onChangeDraft: (changes: Partial<OrderDraft>) => void;
+  onEndCall: () => void;
+}
+
 /** The order builder beside what is known about the caller. On a phone they are two tabs. */
-export function CallerWorkspace({ caller, onEndCall }: { caller: Caller; onEndCall: () => void }) {
+export function CallerWorkspace({ caller, draft, onChangeDraft, onEndCall }: CallerWorkspaceProps) {
   const { t } = useTranslation();
   const isStacked = useColumnCount() === 1;
   const [tab, setTab] = useState<'newOrder' | 'openOrders'>(
     caller.openOrders.length > 0 ? 'openOrders' : 'newOrder',
   );
-  const [draft, setDraft] = useState(createOrderDraft);
   const creation = useCreatePhoneOrder(caller.id);
-  const updateDraft = (patch: Partial<typeof draft>) =>
-    setDraft((previousDraft) => ({ ...previousDraft, ...patch }));
 
-  function startAnotherOrder() {
-    setDraft(createOrderDraft());
-    creation.reset();
+  async function placeOrder(request: OrderRequest, idempotencyKey: string) {
+    await creation.mutateAsync({ request, idempotencyKey });
+    onChangeDraft(createOrderDraft());
   }
 
   return (
@@ -59,7 +64,7 @@ export function CallerWorkspace({ caller, onEndCall }: { caller: Caller; onEndCa
                 order={creation.data}
                 phone={caller.phone}
                 onEndCall={onEndCall}
-                onAnotherOrder={startAnotherOrder}
+                onAnotherOrder={creation.reset}
               />
             ) : (
               <OrderBuilder
@@ -68,8 +73,8 @@ export function CallerWorkspace({ caller, onEndCall }: { caller: Caller; onEndCa
                 favorites={caller.favorites}
                 recentPlaces={caller.recentPlaces}
                 pastDrivers={caller.pastDrivers}
-                onChange={updateDraft}
-                onSubmit={(request, idempotencyKey) => creation.mutateAsync({ request, idempotencyKey })}
+                onChange={onChangeDraft}
+                onSubmit={placeOrder}
               />
             )}
           </FocusOnMount>
@@ -79,7 +84,7 @@ export function CallerWorkspace({ caller, onEndCall }: { caller: Caller; onEndCa
             <ScrollArea contentStyle={styles.detailsContent}>
               <CallerOrders orders={caller.openOrders} />
               {!isStacked && !creation.data && (
-                <CallerFavorites favorites={caller.favorites} draft={draft} onChange={updateDraft} />
+                <CallerFavorites favorites={caller.favorites} draft={draft} onChange={onChangeDraft} />
               )}
               {!isStacked && (
                 <RideMap

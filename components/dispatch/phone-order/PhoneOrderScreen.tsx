@@ -7,12 +7,14 @@ import { ConsolePage } from '../ConsolePage';
 import { useColumnCount } from '../use-column-count';
 import { CallerLookup } from './CallerLookup';
 import { CallerWorkspace } from './CallerWorkspace';
+import { useCallerDraft } from './use-caller-draft';
 
 export function PhoneOrderScreen() {
   const { t } = useTranslation();
   const isStacked = useColumnCount() === 1;
   const [phone, setPhone] = useState<string>();
   const caller = useCaller(phone).data;
+  const { draft, updateDraft } = useCallerDraft(phone);
   const endCall = () => setPhone(undefined);
 
   if (!caller) {
@@ -41,7 +43,13 @@ export function PhoneOrderScreen() {
         )
       }
     >
-      <CallerWorkspace key={caller.id} caller={caller} onEndCall={endCall} />
+      <CallerWorkspace
+        key={caller.id}
+        caller={caller}
+        draft={draft}
+        onChangeDraft={updateDraft}
+        onEndCall={endCall}
+      />
     </ConsolePage>
   );
 }

@@ -15,6 +15,10 @@ import { FleetLegend, FreeDriverCard } from './FleetMapOverlays';
 /** An idle driver reports once a minute, so their position stays current for longer. */
 const IDLE_POSITION_MAX_AGE_MS = 3 * MINUTE_MS;
 const LEGEND_HEIGHT = 48;
+const RING_ROAD_CORNERS = [
+  { lat: 55.57, lng: 37.36 },
+  { lat: 55.92, lng: 37.85 },
+];
 
 interface FleetMapProps {
   orderId?: string;
@@ -66,7 +70,7 @@ export function FleetMap({ orderId, isPreview = false, onSelectOrder }: FleetMap
         routePath={order?.routePath}
         cars={isPreview ? orderCars : cars}
         selectedCarId={freeDriver?.id ?? (orderCars.length === 1 ? orderCars[0]?.id : null)}
-        focus={order && [order.originPlace, order.destPlace, ...orderCars]}
+        focus={order ? [order.originPlace, order.destPlace, ...orderCars] : RING_ROAD_CORNERS}
         focusKey={orderId}
         padding={isPreview ? undefined : { top: LEGEND_HEIGHT }}
         onSelectCar={selectCar}
