@@ -6,7 +6,6 @@ import { FormSheet } from '@/components/core/FormSheet';
 import { Row } from '@/components/core/Stack';
 import { favoriteEndpoints } from '@/domain/contracts/favorites';
 import { useFormSubmit } from '@/hooks/use-form-submit';
-import { getFavoriteIcon } from './favorite-icon';
 import { useModalFocus } from './use-modal-focus';
 
 const SUGGESTED_NAME_KEYS = ['home', 'office', 'school'] as const;
@@ -48,7 +47,7 @@ function FavoriteNameForm({
       />
       <Row gap="sm" wrap>
         {SUGGESTED_NAME_KEYS.map((key) => t(`map.favorite.suggestions.${key}`)).map((name) => (
-          <Chip key={name} label={name} icon={getFavoriteIcon(name)} onPress={() => setLabel(name)} />
+          <Chip key={name} label={name} onPress={() => setLabel(name)} />
         ))}
       </Row>
       {children}

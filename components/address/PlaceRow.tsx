@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
+    paddingRight: space.sm,
     paddingVertical: space.md,
     borderRadius: radii.lg,
   },

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AddFavoriteFlow } from '@/components/address/AddFavoriteFlow';
-import { getFavoriteIcon } from '@/components/address/favorite-icon';
 import { toPlace } from '@/components/address/place-refinement';
 import { Chip } from '@/components/core/Chip';
 import { layout, space } from '@/constants/theme';
 import type { Place } from '@/domain/contracts/place';
 import { useFavorites } from '@/hooks/favorites';
+import { getFavoriteIcon } from './favorite-icon';
 
 export function FavoriteChips({ onSelect }: { onSelect: (place: Place) => void }) {
   const { t } = useTranslation();

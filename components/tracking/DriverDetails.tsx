@@ -18,7 +18,7 @@ import type { TrackedTrip } from './use-status-message';
 const NARROW_WINDOW_WIDTH = 360;
 
 interface DriverDetailsProps {
-  trip: TrackedTrip;
+  trip: Pick<TrackedTrip, 'driver' | 'car' | 'plate'>;
   serviceClass: ServiceClass;
   /** Shown beside the call button. */
   action?: ReactNode;

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -69,6 +70,7 @@ export function RideLayout({ order, leading, actions, children }: RideLayoutProp
             {...selection}
             padding={{ top: insets.top + HEADER_HEIGHT - space.md, bottom: PANEL_OVERLAP }}
           />
+          <LinearGradient colors={[colors.transparent, colors.page]} style={styles.mapEdge} />
         </View>
         <View style={[styles.column, styles.panel]}>
           <StatusHero order={order} />
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
     borderColor: colors.lineStrong,
     backgroundColor: colors.panel,
   },
+  mapEdge: { height: PANEL_OVERLAP, marginTop: -PANEL_OVERLAP, pointerEvents: 'none' },
   mapToggle: {
     position: 'absolute',
     top: 0,

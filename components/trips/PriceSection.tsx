@@ -74,7 +74,7 @@ export function PriceSection({ order, onChangePayment }: { order: Order; onChang
           icon={PAYMENT_ICONS[payment.kind]}
           tone={payment.isUnavailable ? 'danger' : undefined}
           title={getPaymentTitle(t, payment)}
-          subtitle={t(`trips.payment.hint.${payment.kind}`)}
+          subtitle={isFinal ? undefined : t(`trips.payment.hint.${payment.kind}`)}
           onPress={canAmendOrder(order.trips) ? onChangePayment : undefined}
         />
         {isFinal && (

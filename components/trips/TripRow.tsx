@@ -39,7 +39,7 @@ export const TripRow = memo(function TripRow({ order }: { order: OrderSummary })
             <Row gap="xs">
               <Icon name="briefcase" size={14} color={colors.gold} />
               <Text variant="captionStrong" color={colors.gold}>
-                {t('catalog.purpose.business')}
+                {t('trips.businessTrip')}
               </Text>
             </Row>
           )}

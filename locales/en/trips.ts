@@ -12,6 +12,7 @@ export const trips = {
     filtered: 'A trip paid from a corporate account counts as business.',
     showAll: 'Show all',
   },
+  businessTrip: 'Business trip',
   orderNumber: 'No.\u00A0{{number}}',
   carCount_one: '{{count}}\u00A0car',
   carCount_other: '{{count}}\u00A0cars',

@@ -12,6 +12,7 @@ export const trips = {
     filtered: 'Деловыми считаются поездки с оплатой с корпоративного счёта.',
     showAll: 'Показать все',
   },
+  businessTrip: 'Деловая поездка',
   orderNumber: '№\u00A0{{number}}',
   carCount_one: '{{count}}\u00A0машина',
   carCount_few: '{{count}}\u00A0машины',

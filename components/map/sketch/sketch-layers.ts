@@ -67,6 +67,8 @@ const ALONG_LINE: SymbolLayout = {
 };
 /** At zoom 13, with a margin for the blurred edge. */
 const SETTLEMENT_PIXELS_PER_KM = 260;
+/** Moves a label below a pin that stands on it. */
+const BESIDE_PIN: SymbolLayout = { 'text-variable-anchor': ['center', 'top'], 'text-radial-offset': 1.9 };
 const STRONG_FONT = [fontFamilies.strong];
 
 /** In paint order. Of two labels that collide, the later one is shown. */
@@ -131,9 +133,13 @@ export const SKETCH_LAYERS: LayerSpecification[] = [
   createLabel('metro', mapColors.streetLabel, [12], { ...placeUnderIcon('sketch:metro'), 'text-size': 10 }),
   createLabel('station', mapColors.transportLabel, [11.4], placeUnderIcon('sketch:station')),
   createLabel('landmark', mapColors.landmarkLabel, [10.4], placeUnderIcon('sketch:landmark')),
-  createLabel('town', mapColors.streetLabel, [6.5], { 'text-size': scaleByZoom(10.5, 13, 16) }),
+  createLabel('town', mapColors.streetLabel, [6.5], {
+    ...BESIDE_PIN,
+    'text-size': scaleByZoom(10.5, 13, 16),
+  }),
   createLabel('airport', mapColors.transportLabel, [7.5], placeUnderIcon('sketch:airport')),
   createLabel('city', mapColors.townLabel, [0, 9.8], {
+    ...BESIDE_PIN,
     'text-font': STRONG_FONT,
     'text-size': scaleByZoom(13, 18, 18),
   }),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Duration } from 'date-fns';
+import { milliseconds, type Duration } from 'date-fns';
 import type { TestServer } from '@/test/server/support/test-server';
 
 /** Moves the server's and the page's clocks together. Node's Date header, which the app follows, is real time. */
@@ -16,5 +16,9 @@ export async function advanceServerClock(server: TestServer, page: Page, duratio
     }
   });
   server.clock.advance(duration);
-  await page.clock.setSystemTime(server.clock.now());
+  // page.clock would also restart performance.now(), which running animations rely on to be monotonic.
+  await page.evaluate((offsetMs) => {
+    const getPreviousTime = Date.now;
+    Date.now = () => getPreviousTime() + offsetMs;
+  }, milliseconds(duration));
 }
