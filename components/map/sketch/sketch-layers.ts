@@ -95,7 +95,7 @@ export const SKETCH_LAYERS: LayerSpecification[] = [
   createFill('urban', mapColors.city),
   createFill('center', mapColors.center),
   // The grid shows that the map moves where the sketch has no detail.
-  { id: 'grid', type: 'background', paint: { 'background-pattern': 'sketch:grid' } },
+  { id: 'grid', type: 'background', minzoom: 13, paint: { 'background-pattern': 'sketch:grid' } },
   createFill('park', mapColors.park),
   createFill('airfield', mapColors.airfield),
   createFill('lake', mapColors.water),
@@ -137,7 +137,12 @@ export const SKETCH_LAYERS: LayerSpecification[] = [
     ...BESIDE_PIN,
     'text-size': scaleByZoom(10.5, 13, 16),
   }),
-  createLabel('airport', mapColors.transportLabel, [7.5], placeUnderIcon('sketch:airport')),
+  createLabel('airport', mapColors.transportLabel, [7.5], {
+    'icon-image': 'sketch:airport',
+    'icon-optional': true,
+    ...BESIDE_PIN,
+    'text-variable-anchor': ['top', 'left', 'right'],
+  }),
   createLabel('city', mapColors.townLabel, [0, 9.8], {
     ...BESIDE_PIN,
     'text-font': STRONG_FONT,
