@@ -1,20 +1,25 @@
 import { Banner } from '@/components/core/Banner';
+import { Button } from '@/components/core/Button';
 import { formatPhone } from '@/domain/phone';
 import { useCallPhone, useSupportPhone } from '@/hooks/use-call-phone';
 import { useErrorText } from '@/hooks/use-error-text';
-import { useTranslation } from 'react-i18next';
 
-/** A person who cannot sign in can still order by phone. */
+/** Shows the dispatcher's number, because a person who cannot sign in can still order by phone. */
 export function SignInError({ error }: { error: unknown }) {
-  const { t } = useTranslation();
   const { getErrorText } = useErrorText();
   const supportPhone = useSupportPhone();
   const callPhone = useCallPhone();
-  const action = supportPhone
-    ? {
-        label: t('signIn.dispatcherPhone', { phone: formatPhone(supportPhone) }),
-        onPress: () => void callPhone(supportPhone),
-      }
-    : undefined;
-  return <Banner tone="danger" message={getErrorText(error)} action={action} />;
+  return (
+    <Banner tone="danger" message={getErrorText(error)}>
+      {supportPhone ? (
+        <Button
+          label={formatPhone(supportPhone)}
+          icon="headset"
+          variant="secondary"
+          size="small"
+          onPress={() => void callPhone(supportPhone)}
+        />
+      ) : null}
+    </Banner>
+  );
 }

@@ -8,13 +8,15 @@ import { Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { colors, layout, space, tones } from '@/constants/theme';
 import { useCallPhone, useSupportPhone } from '@/hooks/use-call-phone';
+import { useSession } from '@/store/session';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const supportPhone = useSupportPhone();
   const callPhone = useCallPhone();
-  const message = t('common.offline');
+  const isDispatcher = useSession((session) => session.profile?.role === 'dispatcher');
+  const message = t(isDispatcher ? 'common.offlineConsole' : 'common.offline');
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -27,7 +29,7 @@ export function OfflineBanner() {
         <Text variant="captionStrong" color={colors.amber} style={styles.message}>
           {message}
         </Text>
-        {supportPhone ? (
+        {supportPhone && !isDispatcher ? (
           <IconButton
             icon="call"
             label={t('common.callDispatcher')}

@@ -36,7 +36,7 @@ export function PanelContent({ state, onClose }: { state: DevState; onClose: () 
             key={role}
             icon={ROLE_ICONS[role]}
             title={text.roles[role]}
-            subtitle={`${name} · ${formatPhone(phone)}`}
+            subtitle={`${name}\n${formatPhone(phone)}`}
             selected={phone === currentPhone}
             onPress={() => handleLogin(role)}
           />

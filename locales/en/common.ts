@@ -1,13 +1,9 @@
 export const common = {
   appName: 'Kareta',
-  back: 'Back',
-  cancel: 'Cancel',
-  close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
   save: 'Save',
-  tryAgain: 'Try again',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
@@ -20,6 +16,7 @@ export const common = {
   call: 'Call',
   dialManually: 'Dial {{phone}}',
   offline: 'No connection — call the dispatcher',
+  offlineConsole: 'No connection — data may be out of date',
   language: 'Language',
   tabs: { home: 'Home', trips: 'Trips', profile: 'Profile' },
   signOut: {

@@ -9,7 +9,6 @@ export const signIn = {
   privacy: 'Privacy policy',
   terms: 'Terms of service',
   getCode: 'Get code',
-  dispatcherPhone: 'Dispatcher: {{phone}}',
   codeTitle: 'Enter the code',
   codeSent: 'We sent an SMS to\n{{phone}}',
   code: 'SMS code',

@@ -1,13 +1,9 @@
 export const common = {
   appName: 'Карета',
-  back: 'Назад',
-  cancel: 'Отмена',
-  close: 'Закрыть',
   continue: 'Продолжить',
   delete: 'Удалить',
   done: 'Готово',
   save: 'Сохранить',
-  tryAgain: 'Повторить',
   today: 'Сегодня',
   tomorrow: 'Завтра',
   yesterday: 'Вчера',
@@ -20,6 +16,7 @@ export const common = {
   call: 'Позвонить',
   dialManually: 'Наберите номер {{phone}}',
   offline: 'Нет связи — позвоните диспетчеру',
+  offlineConsole: 'Нет связи — данные могут устареть',
   language: 'Язык',
   tabs: { home: 'Главная', trips: 'Поездки', profile: 'Профиль' },
   signOut: {

@@ -9,7 +9,6 @@ export const signIn = {
   privacy: 'Конфиденциальность',
   terms: 'Условия',
   getCode: 'Получить код',
-  dispatcherPhone: 'Диспетчер: {{phone}}',
   codeTitle: 'Введите код',
   codeSent: 'Отправили SMS на номер\n{{phone}}',
   code: 'Код из SMS',

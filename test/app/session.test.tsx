@@ -117,3 +117,12 @@ test('a slow route offers Try again after 15 seconds, without the offline banner
   expect(screen.getByText('Try again')).toBeOnTheScreen();
   expect(screen.queryByTestId('offline-banner')).toBeNull();
 });
+
+test('an offline dispatcher is not told to call the dispatcher', async () => {
+  const { api } = await renderApp('/notices', { role: 'dispatcher' });
+  api.isReachable = false;
+  await reportNetworkState(true);
+
+  expect(screen.getByText('No connection — data may be out of date')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Call dispatcher')).toBeNull();
+});

@@ -1,8 +1,8 @@
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createPassenger } from '@/test/server/support/users';
-import { expect, test } from './support/fixtures';
 import { createApiLink } from './support/network';
+import { expect, submitOrder, test } from './support/order-builder';
 import { signIn } from './support/sign-in';
 
 const readStorage = () => JSON.stringify(localStorage);
@@ -82,4 +82,21 @@ test('after sign-out the next account finds nothing of the previous one', async 
   await expect(page.getByText('Your trips will appear here')).toBeVisible();
   expect(await page.evaluate(readStorage)).not.toContain(order.id);
   expect((await passenger.api.requestError('GET /me')).status).toBe(401);
+});
+
+test('the phone says no internet but the API answers: no banner, and ordering works', async ({
+  openBuilder,
+  server,
+}) => {
+  const passenger = await createPassenger(server);
+  const page = await openBuilder(passenger);
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false });
+    window.dispatchEvent(new Event('offline'));
+  });
+
+  const order = await submitOrder(page, passenger);
+
+  expect(order.state).toBe('confirmed');
+  await expect(page.getByTestId('offline-banner')).toBeHidden();
 });
