@@ -3,12 +3,13 @@ import { useEffect, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/core/QueryState';
 import { layout } from '@/constants/theme';
+import { loadMessageList } from './load-message-list';
 import type { MessageList } from './MessageList';
 
 // Unlike React.lazy, a query retries a chunk that failed to load once the connection is back.
 const messageListQuery = queryOptions({
   queryKey: ['modules', 'message-list'],
-  queryFn: () => import('./MessageList'),
+  queryFn: loadMessageList,
   staleTime: Infinity,
   gcTime: Infinity,
   structuralSharing: false,

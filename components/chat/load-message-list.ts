@@ -1,0 +1,5 @@
+/** A phone bundle has no chunks. An inline require keeps the chat library from running at launch. */
+export async function loadMessageList(): Promise<typeof import('./MessageList')> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('./MessageList');
+}

@@ -1,0 +1,3 @@
+export function loadMessageList() {
+  return import('./MessageList');
+}
