@@ -4,6 +4,7 @@ import { regularRidesJob } from '@/server/regular-routes/jobs';
 import { assignDriver, createEmployee, getDispatchOrder, NANNY_WISHES } from './support/order-actions';
 import { createRide } from './support/orders';
 import { PLACES } from './support/places';
+import { activateRoute, requestRoute } from './support/regular-routes';
 import { setUpServer } from './support/set-up-server';
 import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
 
@@ -20,22 +21,8 @@ beforeEach(async () => {
   driver = await createDriver(server);
 });
 
-const requestRoute = (overrides) =>
-  passenger.api.request('POST /route-requests', {
-    headers: {},
-    body: {
-      origin: PLACES.tverskaya,
-      dest: PLACES.arbat,
-      weekdays: [1, 2, 3],
-      time: '08:00',
-      permanentDriver: true,
-      class: 'business',
-      ...overrides,
-    },
-  });
-const activateRoute = ({ id }, body = { driverId: driver.id }) =>
-  dispatcher.api.request('POST /dispatch/route-requests/:id/activate', { params: { id }, body });
-const createActiveRoute = async (overrides) => activateRoute(await requestRoute(overrides));
+const createActiveRoute = async (overrides) =>
+  activateRoute(dispatcher, await requestRoute(passenger, overrides), { driverId: driver.id });
 const runRidesJob = () => regularRidesJob.run(server.context, {});
 const listUpcomingOrders = async () =>
   (await passenger.api.request('GET /orders', { query: { scope: 'upcoming' } })).items;
@@ -63,10 +50,14 @@ describe('activation', () => {
     const nanny = await dispatcher.api.request('POST /dispatch/nannies', {
       body: { name: 'Вера', phone: generatePhone() },
     });
-    const { rides } = await activateRoute(await requestRoute({ wishes: NANNY_WISHES }), {
-      driverId: driver.id,
-      nannyId: nanny.id,
-    });
+    const { rides } = await activateRoute(
+      dispatcher,
+      await requestRoute(passenger, { wishes: NANNY_WISHES }),
+      {
+        driverId: driver.id,
+        nannyId: nanny.id,
+      },
+    );
     const orders = await Promise.all(rides.map((ride) => getDispatchOrder(dispatcher, ride.order.id)));
     expect(orders.map((order) => order.trips[0].nanny.id)).toEqual(Array(3).fill(nanny.id));
   });
@@ -97,7 +88,7 @@ describe('activation', () => {
   });
 
   it('requires a driver when a permanent one was asked for', async () => {
-    await expect(activateRoute(await requestRoute(), {})).rejects.toMatchObject({
+    await expect(activateRoute(dispatcher, await requestRoute(passenger), {})).rejects.toMatchObject({
       fields: { driverId: 'required' },
     });
   });
@@ -110,7 +101,7 @@ describe('activation', () => {
 
   it('moves coming rides to a new permanent driver', async () => {
     const newDriver = await createDriver(server);
-    const { rides } = await activateRoute(await createActiveRoute(), { driverId: newDriver.id });
+    const { rides } = await activateRoute(dispatcher, await createActiveRoute(), { driverId: newDriver.id });
     expect(rides.map((ride) => ride.order.driverId)).toEqual(Array(3).fill(newDriver.id));
   });
 });

@@ -1,0 +1,1 @@
+export { RoutesConsole as default } from '@/components/regular-routes/console/RoutesConsole';

@@ -1,0 +1,21 @@
+import { PLACES } from './places';
+
+/** Business, Monday to Wednesday at 08:00, with a permanent driver. */
+export function requestRoute(passenger, overrides = {}) {
+  return passenger.api.request('POST /route-requests', {
+    headers: {},
+    body: {
+      origin: PLACES.tverskaya,
+      dest: PLACES.arbat,
+      weekdays: [1, 2, 3],
+      time: '08:00',
+      permanentDriver: true,
+      class: 'business',
+      ...overrides,
+    },
+  });
+}
+
+export function activateRoute(dispatcher, { id }, body) {
+  return dispatcher.api.request('POST /dispatch/route-requests/:id/activate', { params: { id }, body });
+}
