@@ -47,8 +47,8 @@ export function OrderCars({ order, ...selection }: TripSelection & { order: Orde
         renderDetails={(trip) => (
           <>
             {trip.state === 'done' && <TripRating order={order} trip={trip} />}
-            <TripWaiting order={order} trip={trip} />
             <TripCrew order={order} trip={trip} />
+            <TripWaiting order={order} trip={trip} />
             {trip.driver && <Divider />}
             {trip.driver && <TripTimeline order={order} trip={trip} />}
             <CancelButton order={order} trip={trip} />
@@ -62,12 +62,12 @@ export function OrderCars({ order, ...selection }: TripSelection & { order: Orde
   const tripProps = { order, trip: firstTrip };
   return (
     <>
-      <TripWaiting {...tripProps} />
       {(firstTrip.driver || hasNannyStatus(tripProps)) && (
         <Card>
           <TripCrew {...tripProps} />
         </Card>
       )}
+      <TripWaiting {...tripProps} />
     </>
   );
 }
