@@ -57,4 +57,4 @@ export const shadows = {
   action: '0 6px 20px rgba(0, 102, 255, 0.3)',
 } as const;
 
-export const durations = { fast: 140, normal: 240, pulse: 900 } as const;
+export const durations = { normal: 240, pulse: 900 } as const;

@@ -79,7 +79,7 @@ export function createDraftFromOrder(order: Order, { isReturn }: { isReturn: boo
 }
 
 /** The sign belongs to the old pickup, and the adult who meets the child to the old destination. */
-function getReturnWishes(wishes: readonly WishRequest[]): WishRequest[] {
+export function getReturnWishes(wishes: readonly WishRequest[]): WishRequest[] {
   return wishes
     .filter((wish) => wish.code !== 'sign_meet')
     .map((wish) => (wish.code === 'nanny' ? { code: wish.code, children: wish.children } : wish));

@@ -57,7 +57,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
 
 const styles = StyleSheet.create({
   focusRing: { outlineColor: colors.link, outlineOffset: -1 },
-  hovered: { filter: 'brightness(1.12)' },
+  hovered: { filter: 'brightness(1.06)' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });

@@ -42,7 +42,7 @@ export function NannyDetails({ wish, childCount, errors, onChange }: NannyDetail
   return (
     <>
       {children.map((child, index) => (
-        <Row key={index} gap="sm" align="flex-start">
+        <Row key={index} gap="sm" align="flex-start" wrap>
           <ContactNameField
             label={
               childCount > 1
@@ -80,6 +80,6 @@ export function NannyDetails({ wish, childCount, errors, onChange }: NannyDetail
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexBasis: 150 },
   age: { width: 116 },
 });

@@ -5,8 +5,8 @@ export const booking = {
   class: {
     title: 'Class',
     titlePerCar: 'Per car',
-    about: 'About {{className}}',
-    details: 'About',
+    about: '{{className}} tariff and cars',
+    details: 'Tariff',
     parcels: 'Parcels',
     seats_one: '{{count}} passenger',
     seats_other: '{{count}} passengers',

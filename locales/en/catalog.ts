@@ -35,7 +35,6 @@ export const catalog = {
     cancelled: 'Cancelled',
   },
   paymentKind: { cash: 'Cash', card: 'Card', corporate: 'Corporate account' },
-  purpose: { personal: 'Personal', business: 'Business' },
   weekdayShort: { '1': 'Mon', '2': 'Tue', '3': 'Wed', '4': 'Thu', '5': 'Fri', '6': 'Sat', '7': 'Sun' },
   weekday: {
     '1': 'Monday',

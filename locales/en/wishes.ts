@@ -39,8 +39,8 @@ export const wishes = {
     infant: 'under 1',
     years_one: '{{count}}\u00A0year',
     years_other: '{{count}}\u00A0years',
-    guardianName: 'Who meets them',
-    guardianPhone: 'That person’s phone',
+    guardianName: 'Who meets the child',
+    guardianPhone: 'Their phone',
     metBy: 'Met by {{guardian}}',
   },
   pet: {

@@ -35,7 +35,6 @@ export const catalog = {
     cancelled: 'Отменена',
   },
   paymentKind: { cash: 'Наличные', card: 'Карта', corporate: 'Корпоративный счёт' },
-  purpose: { personal: 'Личная', business: 'Деловая' },
   weekdayShort: { '1': 'Пн', '2': 'Вт', '3': 'Ср', '4': 'Чт', '5': 'Пт', '6': 'Сб', '7': 'Вс' },
   weekday: {
     '1': 'Понедельник',
