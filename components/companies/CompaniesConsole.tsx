@@ -8,7 +8,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { ConsolePage } from '@/components/dispatch/ConsolePage';
 import { useColumnCount } from '@/components/dispatch/use-column-count';
 import type { NewCompany } from '@/domain/contracts/companies';
-import { useCreateCompany } from '@/hooks/companies';
+import { useCompanies, useCreateCompany } from '@/hooks/companies';
 import { CompanyDetail } from './CompanyDetail';
 import { CompanyList } from './CompanyList';
 import { CompanySheet } from './CompanySheet';
@@ -23,7 +23,9 @@ export function CompaniesConsole() {
   const isWide = useColumnCount() > 1;
   const createCompany = useCreateCompany();
   const [isCreating, setIsCreating] = useState(false);
+  const hasCompanies = useCompanies('').data?.pages[0]?.items.length !== 0;
   const isListVisible = isWide || !companyId;
+  const isDetailVisible = Boolean(companyId) || (isWide && hasCompanies);
 
   async function handleCreate(values: NewCompany) {
     const company = await createCompany.mutateAsync(values);
@@ -47,11 +49,11 @@ export function CompaniesConsole() {
     >
       <View style={styles.panes}>
         {isListVisible && (
-          <View style={isWide ? styles.listPane : styles.fillPane}>
+          <View style={isDetailVisible ? styles.listPane : styles.fillPane}>
             <CompanyList selectedId={companyId} onSelect={selectCompany} />
           </View>
         )}
-        {(isWide || !isListVisible) && (
+        {isDetailVisible && (
           <View style={styles.fillPane}>
             {companyId ? (
               <CompanyDetail companyId={companyId} />

@@ -89,6 +89,11 @@ async function finishChildRide(passenger: TestPassenger, dispatcher: TestUser, p
     body: { outcome: 'handed_over', recipientName: MARKER },
   });
   await advanceTrip(driver, tripId, 'done');
+  const lastPosition = { lat: SCHOOL.lat, lng: SCHOOL.lng, recordedAtMs: 0, positionAt: server.clock.now() };
+  await server.context.db
+    .insertInto('driverPositions')
+    .values({ driverId: driver.id, tripId, ...lastPosition })
+    .execute();
   await dispatcher.api.request('POST /dispatch/trips/:id/fare-corrections', {
     params,
     body: { reason: 'other', amount: 100, comment: MARKER, currentFare: order.total },
