@@ -48,12 +48,7 @@ test('two children ride a weekday route with a nanny and a permanent driver', as
   const orders = await listUpcomingOrders(parent);
   await expect(page.getByRole('button', { name: /^Skip: / })).toHaveCount(orders.length);
 
-  await page
-    .getByRole('button')
-    .filter({ hasText: driver.name })
-    .and(page.getByTestId('route-ride'))
-    .first()
-    .click();
+  await page.getByTestId('route-ride').getByText(driver.name).first().click();
   const driverPage = await openApp(driver, `/driver/trips/${orders[0].trips[0].id}`);
   await expect(driverPage.getByRole('checkbox')).toHaveCount(3);
   for (const checkbox of await driverPage.getByRole('checkbox').all()) await checkbox.click();
