@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import { createFrameReader, splitIntoFrames } from './frames';
 import { openNotifyChannel } from './notify-channel';
@@ -35,7 +34,7 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
   const listenersByTopic = new Map<string, Listener[]>();
   let readFrame = createFrameReader(serverId);
   let batch: Envelope[] = [];
-  let flushTimer: NodeJS.Timeout | undefined;
+  let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
   function deliver(topic: string, message: unknown, isLocal: boolean): void {
     for (const listener of listenersByTopic.get(topic) ?? []) {

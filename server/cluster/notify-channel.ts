@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -18,7 +17,7 @@ interface NotifyChannelOptions {
 export async function openNotifyChannel(options: NotifyChannelOptions) {
   const { databaseUrl, logger, onPayload, onConnectionChange } = options;
   let activeClient: pg.Client | null = null;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let pendingReconnect = Promise.resolve();
   let isClosed = false;
 

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -39,7 +38,7 @@ export async function startJobWorker(context: ServerContext): Promise<() => Prom
     ),
   );
   let runner: Runner | null = null;
-  let restartTimer: NodeJS.Timeout | undefined;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   /** The runner shuts itself down after a long database outage. */
