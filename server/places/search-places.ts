@@ -6,7 +6,7 @@ import { findHouses, type FoundHouse } from './houses';
 import { toHousePlace, toPlace } from './named-place';
 import type { PlaceCatalog } from './place-catalog';
 import { COSTS } from './search/costs';
-import { findMentionedTown, matchPlaces, type PlaceMatch } from './search/match-places';
+import { matchPlaces, type PlaceMatch } from './search/match-places';
 import { parseQuery } from './search/parse-query';
 import { listTerminals, type PlaceIndex } from './search/place-index';
 
@@ -16,8 +16,6 @@ interface RankedSuggestion {
 }
 
 const MAX_SUGGESTION_COUNT = 10;
-/** How many of the best-matching streets are checked for the house. */
-const MAX_MATCH_COUNT = 40;
 const RELATED_HOUSE_STREET_COUNT = 3;
 /** Suggestions that cost this much more than the best one are dropped. */
 const MAX_COST_SPREAD = 22;
@@ -74,9 +72,7 @@ export async function searchPlaces(
   const interpretations = parseQuery(query);
   if (interpretations.length === 0) return [];
   const index = await context.places.getIndex();
-  let matches = matchPlaces(index, interpretations, near, MAX_MATCH_COUNT);
-  // An address outside the imported data still yields its town, where the user can place a pin.
-  if (matches.length === 0) matches = findMentionedTown(index, interpretations, near);
+  const matches = matchPlaces(index, interpretations, near);
 
   const lookups = matches.flatMap((match, rank) => {
     const { place, interpretation } = match;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getDistanceKm, type Coordinates } from '@/domain/geometry';
 import type { NamedPlace } from '@/server/places/named-place';
-import { splitNameWords } from '@/server/places/search/place-index';
+import { splitNameWords } from '@/server/places/search/text';
 import type { NamedPlaceRecord } from './place-record';
 
 interface MergedPlace {
@@ -41,6 +41,8 @@ export function createPlaceCollector() {
     if (place.kind === 'street' && getDistanceKm(record, centroid) < getDistanceKm(place, centroid)) {
       Object.assign(place, { lat, lng });
     }
+    // The longer spelling is the unabbreviated one.
+    if (record.name.length > place.name.length) place.name = record.name;
     place.aliases ??= record.aliases;
     return id;
   }

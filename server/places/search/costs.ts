@@ -1,4 +1,4 @@
-import { getDistanceKm, type Coordinates } from '@/domain/geometry';
+import type { Coordinates } from '@/domain/geometry';
 import type { NamedPlace } from '@/server/places/named-place';
 
 /**
@@ -14,6 +14,7 @@ export const COSTS = {
   alias: 0.5,
   contextWord: 1,
   abbreviation: 1,
+  unmatchedLetter: 1.5,
   otherLayout: 2,
   partialHouseNumber: 4,
   missingHouse: 8,
@@ -21,7 +22,6 @@ export const COSTS = {
   prefix: 9,
   earlierHouseNumber: 9,
   omittedWord: 10,
-  contextNumber: 10,
   typo: 12,
   unmatchedStreetType: 12,
 };
@@ -36,8 +36,17 @@ const KIND_COSTS: Record<NamedPlace['kind'], number> = {
   landmark: 2,
 };
 
-/** The part of the cost that does not depend on the query text: distance and prominence. */
-export function getPlaceCost(place: NamedPlace, near: Coordinates): number {
-  const populationBonus = place.population ? Math.max(0, 2 * Math.log10(place.population / 1000)) : 0;
-  return Math.log2(1 + getDistanceKm(near, place) / 2) + KIND_COSTS[place.kind] - populationBonus;
+const KM_PER_LAT_DEGREE = 111.2;
+/** At the latitude of Moscow. */
+const KM_PER_LNG_DEGREE = 62.6;
+
+export function getProminenceCost({ kind, population }: NamedPlace): number {
+  return KIND_COSTS[kind] - (population ? Math.max(0, 2 * Math.log10(population / 1000)) : 0);
+}
+
+/** Planar, because it runs for every candidate and only orders them. */
+export function getDistanceCost(from: Coordinates, to: Coordinates): number {
+  const northKm = (to.lat - from.lat) * KM_PER_LAT_DEGREE;
+  const eastKm = (to.lng - from.lng) * KM_PER_LNG_DEGREE;
+  return Math.log2(1 + Math.sqrt(northKm * northKm + eastKm * eastKm) / 2);
 }

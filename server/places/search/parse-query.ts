@@ -20,7 +20,7 @@ export interface Interpretation {
 
 const MAX_HOUSE_CHUNK_COUNT = 9;
 const MAX_HOUSE_SPAN_COUNT = 6;
-const MAX_TERM_COUNT = 24;
+const MAX_TERM_COUNT = 20;
 
 const POSTCODE = /(?<!\d)\d{6}(?!\d)/g;
 const ENTRANCE = /(?<!\p{L})(?:подъезд|под|entrance)[ .]*(\d{1,3})|(\d{1,3})° подъезд/u;
@@ -45,6 +45,8 @@ function findRegionWords(text: string): Set<string> {
 
 function toTerms(chunks: string[], regionWords: Set<string>): QueryTerm[] {
   const terms = splitWords(chunks.join(' ')).map((text) => {
+    // `д` abbreviates дом, but is also an initial and the letter of a terminal.
+    if (text.length === 1 && FILLER_WORDS.has(text)) return { text, unmatchedCost: COSTS.unmatchedLetter };
     if (FILLER_WORDS.has(text) || regionWords.has(text))
       return { text, unmatchedCost: COSTS.unmatchedFiller };
     const isStreetType = STREET_TYPES.has(FULL_WORDS.get(text) ?? text);

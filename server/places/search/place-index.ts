@@ -1,38 +1,44 @@
 import { setImmediate } from 'node:timers/promises';
 import { getDistanceKm, MOSCOW_CENTER } from '@/domain/geometry';
 import { AIRPORT_RADIUS_KM, type NamedPlace } from '@/server/places/named-place';
-import { COSTS, getPlaceCost } from './costs';
-import { normalizeText, splitWords, toLatinKey } from './text';
+import { COSTS, getDistanceCost, getProminenceCost } from './costs';
+import { packLists, type PackedLists } from './packed-lists';
+import { splitNameWords, toLatinKey } from './text';
 import { LATIN_KEY_PREFIX } from './vocabulary';
-import { FULL_WORDS, GENERIC_NAME_WORDS, STREET_TYPES } from './word-lists';
+import { GENERIC_NAME_WORDS, STREET_TYPES } from './word-lists';
 
-export interface IndexedWord {
-  /** The indexes in `PlaceIndex.spellings` of the word and of its Latin key. */
-  spellingIndex: number;
-  latinKeyIndex: number;
-  /** The cost of a query that leaves this word of a name out. */
-  omissionCost: number;
-  /** The cost of matching this word outside the name. */
-  contextCost: number;
-  /** Posting lists, with the most prominent and central places first. */
-  nameEntries: IndexEntry[];
-  contextEntries: IndexEntry[];
-}
-
-/** One name of one place. */
-export interface IndexEntry {
-  place: NamedPlace;
-  /** The words of the name, followed by those of the locality, address and keywords. */
-  words: IndexedWord[];
-  nameWordCount: number;
-  isAlias: boolean;
-}
-
+/**
+ * An inverted index. An entry is one name of one place, and entry ids run from the most prominent and
+ * central place to the least. The columns are typed arrays because a query can scan thousands of entries.
+ */
 export interface PlaceIndex {
-  /** Sorted by code unit. `words` is parallel to it. */
+  /** Every word and its Latin key, sorted by code unit. */
   spellings: string[];
-  words: IndexedWord[];
+  /** Entry ids by spelling index. A context word is a word of the locality, address or keywords. */
+  namePostings: PackedLists;
+  contextPostings: PackedLists;
+  /** Columns by word id. */
+  words: { spellingIndexes: Uint32Array; latinKeyIndexes: Uint32Array; omissionCosts: Float64Array };
+  /** Columns by entry id. */
+  entries: {
+    places: NamedPlace[];
+    /** The words of the name, followed by the context words. */
+    wordIds: PackedLists;
+    nameWordCounts: Uint8Array;
+    /** 1 for a street or a town. */
+    canHaveHouses: Uint8Array;
+    lats: Float64Array;
+    lngs: Float64Array;
+    prominenceCosts: Float64Array;
+  };
   terminals: NamedPlace[];
+}
+
+interface Word {
+  id: number;
+  latinKey: string;
+  nameEntryIds: number[];
+  contextEntryIds: number[];
 }
 
 const PLACES_PER_TICK = 1000;
@@ -46,61 +52,87 @@ const KIND_KEYWORDS: Partial<Record<NamedPlace['kind'], string>> = {
   metro: 'станция метро',
 };
 
+/** The cost of a query that leaves this word of a name out. */
 function getOmissionCost(text: string): number {
   if (text === 'улица') return COSTS.omittedDefaultType;
   const isGeneric = STREET_TYPES.has(text) || GENERIC_NAME_WORDS.has(text) || /^\p{L}$/u.test(text);
   return isGeneric ? COSTS.omittedGenericWord : COSTS.omittedWord;
 }
 
-export function splitNameWords(name: string): string[] {
-  return splitWords(normalizeText(name)).map((word) => FULL_WORDS.get(word) ?? word);
-}
-
-/** Builds an inverted index of `places`, yielding to the event loop as it goes. */
-export async function buildPlaceIndex(places: NamedPlace[]): Promise<PlaceIndex> {
-  const wordsByText = new Map<string, IndexedWord>();
-  const spellings: { text: string; word: IndexedWord }[] = [];
-  const getWord = (text: string): IndexedWord => {
-    let word = wordsByText.get(text);
-    if (word) return word;
-    word = {
-      spellingIndex: 0,
-      latinKeyIndex: 0,
-      omissionCost: getOmissionCost(text),
-      contextCost: /^\d/.test(text) ? COSTS.contextNumber : COSTS.contextWord,
-      nameEntries: [],
-      contextEntries: [],
+async function tokenizePlaces(places: NamedPlace[]) {
+  const wordsByText = new Map<string, Word>();
+  const getWord = (text: string): Word => {
+    const word = wordsByText.get(text) ?? {
+      id: wordsByText.size,
+      latinKey: LATIN_KEY_PREFIX + toLatinKey(text),
+      nameEntryIds: [],
+      contextEntryIds: [],
     };
     wordsByText.set(text, word);
-    spellings.push({ text, word }, { text: LATIN_KEY_PREFIX + toLatinKey(text), word });
     return word;
   };
 
   const rankedPlaces = places
-    .map((place) => ({ place, cost: getPlaceCost(place, MOSCOW_CENTER) }))
+    .map((place) => ({ place, cost: getProminenceCost(place) + getDistanceCost(place, MOSCOW_CENTER) }))
     .sort((first, second) => first.cost - second.cost);
+  const entries = [];
   for (const [rank, { place }] of rankedPlaces.entries()) {
     if (rank % PLACES_PER_TICK === 0) await setImmediate();
-    const context = [place.locality, place.streetAddress, place.keywords, KIND_KEYWORDS[place.kind]].join(
-      ' ',
-    );
-    const contextWords = [...new Set(splitNameWords(context))].map(getWord);
+    // House numbers are left out: they would make every number a frequent word.
+    const street = place.streetAddress?.replace(/, \d.*/, '');
+    const context = [place.locality, street, place.keywords, KIND_KEYWORDS[place.kind]];
+    const contextWords = [...new Set(splitNameWords(context.join(' ')))].map(getWord);
     for (const name of [place.name, ...(place.aliases ?? [])]) {
       const nameWords = splitNameWords(name).slice(0, MAX_ENTRY_WORD_COUNT).map(getWord);
-      const words = nameWords.concat(contextWords).slice(0, MAX_ENTRY_WORD_COUNT);
-      const entry = { place, words, nameWordCount: nameWords.length, isAlias: name !== place.name };
-      for (const word of nameWords) word.nameEntries.push(entry);
-      for (const word of contextWords) word.contextEntries.push(entry);
+      for (const word of nameWords) word.nameEntryIds.push(entries.length);
+      for (const word of contextWords) word.contextEntryIds.push(entries.length);
+      entries.push({
+        place,
+        wordIds: [...nameWords, ...contextWords].slice(0, MAX_ENTRY_WORD_COUNT).map(({ id }) => id),
+        nameWordCount: nameWords.length,
+        prominenceCost: getProminenceCost(place) + (name === place.name ? 0 : COSTS.alias),
+      });
     }
   }
+  return { wordsByText, entries };
+}
 
-  spellings.sort((first, second) => (first.text < second.text ? -1 : Number(first.text > second.text)));
-  for (const [index, { text, word }] of spellings.entries()) {
-    word[text.startsWith(LATIN_KEY_PREFIX) ? 'latinKeyIndex' : 'spellingIndex'] = index;
-  }
+/** Yields to the event loop as it goes, because a server rebuilds the index while serving requests. */
+export async function buildPlaceIndex(places: NamedPlace[]): Promise<PlaceIndex> {
+  const { wordsByText, entries } = await tokenizePlaces(places);
+  const spellings = [...wordsByText]
+    .flatMap(([text, word]) => [
+      { text, word },
+      { text: word.latinKey, word },
+    ])
+    .sort((first, second) => (first.text < second.text ? -1 : Number(first.text > second.text)));
+  await setImmediate();
+
+  const spellingIndexes = new Uint32Array(wordsByText.size);
+  const latinKeyIndexes = new Uint32Array(wordsByText.size);
+  spellings.forEach(({ text, word }, index) => {
+    (text === word.latinKey ? latinKeyIndexes : spellingIndexes)[word.id] = index;
+  });
   return {
     spellings: spellings.map(({ text }) => text),
-    words: spellings.map(({ word }) => word),
+    namePostings: packLists(spellings.map(({ word }) => word.nameEntryIds)),
+    contextPostings: packLists(spellings.map(({ word }) => word.contextEntryIds)),
+    words: {
+      spellingIndexes,
+      latinKeyIndexes,
+      omissionCosts: Float64Array.from(wordsByText.keys(), getOmissionCost),
+    },
+    entries: {
+      places: entries.map(({ place }) => place),
+      wordIds: packLists(entries.map(({ wordIds }) => wordIds)),
+      nameWordCounts: Uint8Array.from(entries, ({ nameWordCount }) => nameWordCount),
+      canHaveHouses: Uint8Array.from(entries, ({ place }) =>
+        Number(place.kind === 'street' || place.kind === 'town'),
+      ),
+      lats: Float64Array.from(entries, ({ place }) => place.lat),
+      lngs: Float64Array.from(entries, ({ place }) => place.lng),
+      prominenceCosts: Float64Array.from(entries, ({ prominenceCost }) => prominenceCost),
+    },
     terminals: places.filter((place) => place.kind === 'terminal'),
   };
 }

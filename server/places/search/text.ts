@@ -1,5 +1,5 @@
 import { ICAO_DOC_9303, translate } from 'iuliia';
-import { CONTRACTIONS } from './word-lists';
+import { CONTRACTIONS, FULL_WORDS } from './word-lists';
 
 // A bare `е` is a house letter, so it marks an ordinal only after a hyphen.
 const ORDINAL_SUFFIX =
@@ -27,6 +27,11 @@ export function splitWords(normalizedText: string): string[] {
   return normalizedText.match(/\p{L}+|\d+/gu) ?? [];
 }
 
+/** The words of a stored name, with abbreviations expanded. */
+export function splitNameWords(name: string): string[] {
+  return splitWords(normalizeText(name)).map((word) => FULL_WORDS.get(word) ?? word);
+}
+
 /** Reduces a word to a Latin form that the common romanizations of Russian agree on. */
 export function toLatinKey(word: string): string {
   return translate(word.replace(/[ъь]/g, ''), ICAO_DOC_9303)
@@ -40,12 +45,13 @@ export function toLatinKey(word: string): string {
     .replace(/i(?=[aeu])/g, '');
 }
 
-/** Every string at one insertion, deletion, substitution or transposition from `word`. */
-export function listSingleEdits(word: string): string[] {
+/** The strings at one insertion, deletion, substitution or transposition after a known prefix of `word`. */
+export function listSingleEdits(word: string, isKnownPrefix: (prefix: string) => boolean): string[] {
   const alphabet = /[а-я]/.test(word) ? 'абвгдежзийклмнопрстуфхцчшщъыьэюя' : 'abcdefghijklmnopqrstuvwxyz';
   const edits: string[] = [];
   for (let index = 0; index <= word.length; index++) {
     const [head, tail] = [word.slice(0, index), word.slice(index)];
+    if (!isKnownPrefix(head)) break;
     edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
     for (const letter of alphabet) edits.push(head + letter + tail, head + letter + tail.slice(1));
   }

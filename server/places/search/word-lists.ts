@@ -1,4 +1,4 @@
-/** Unambiguous abbreviations and English equivalents, by the full Russian word. */
+/** Unambiguous abbreviations and equivalents, by the word that the index holds. */
 const SYNONYMS: Record<string, string> = {
   улица: 'ул ul ulitsa ulica street',
   проспект: 'просп пркт prosp prospekt prospect avenue ave',
@@ -15,6 +15,11 @@ const SYNONYMS: Record<string, string> = {
   аэропорт: 'airport',
   станция: 'station',
   москва: 'moscow',
+  1: 'первая первый',
+  2: 'вторая второй',
+  3: 'третья третий',
+  4: 'четвертая четвертый',
+  5: 'пятая пятый',
 };
 
 export const FULL_WORDS = new Map(
@@ -55,7 +60,7 @@ export const GENERIC_NAME_WORDS = toWordSet(`аэропорт междунаро
 
 /** Words of a query that the address data need not contain. */
 export const FILLER_WORDS = toWordSet(`россия российская федерация рф г гор город пос поселок пгт рп
-  дер деревня село д дом кор корп корпус стр строение вл им имени ст жд мо
+  дер деревня село с п д дом кор корп корпус стр строение вл им имени ст жд мо
   russia rossiya rossiia g gorod city st d dom railway`);
 
 /** Words that mark the name of a region or district. */
