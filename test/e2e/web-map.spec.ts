@@ -1,3 +1,4 @@
+import { PLACES } from '@/test/server/support/places';
 import { createPassenger } from '@/test/server/support/users';
 import { expect, test } from './support/fixtures';
 
@@ -36,4 +37,25 @@ test('the map falls back to the sketch when the operator’s style fails to load
     .poll(async () => (await page.requests()).some((request) => request.url().endsWith('/style.json')))
     .toBe(true);
   await expect(page.getByTestId('map-canvas')).toContainText('Natural Earth');
+});
+
+test('after a drag, the recenter button returns the pin to where it started', async ({
+  openApp,
+  server,
+  t,
+}) => {
+  const page = await openApp(await createPassenger(server), '/', { position: PLACES.sheremetyevo });
+  await page.getByTestId('origin-field').filter({ hasText: 'Шереметьево' }).click();
+  await page.getByRole('button', { name: 'Choose on the map' }).click();
+  const address = page.getByLabel('Address', { exact: true });
+  await expect(page.getByTestId('map-picker').getByTestId('map-canvas')).toContainText('Natural Earth');
+
+  await page.mouse.move(100, 200);
+  await page.mouse.down();
+  await page.mouse.move(250, 450, { steps: 5 });
+  await page.mouse.up();
+  await expect(address).toHaveValue('');
+  await page.getByRole('button', { name: t('map.recenter') }).click();
+
+  await expect(address).toHaveValue(PLACES.sheremetyevo.label);
 });
