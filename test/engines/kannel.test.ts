@@ -24,7 +24,6 @@ smsc = fake
 port = ${smscPort}
 our-host = ${LOOPBACK}
 connect-allow-ip = ${LOOPBACK}
-connect-deny-ip = "*.*.*.*"
 
 group = smsbox
 bearerbox-host = ${LOOPBACK}
