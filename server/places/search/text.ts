@@ -44,16 +44,3 @@ export function toLatinKey(word: string): string {
     .replaceAll('io', 'e')
     .replace(/i(?=[aeu])/g, '');
 }
-
-/** The strings at one insertion, deletion, substitution or transposition after a known prefix of `word`. */
-export function listSingleEdits(word: string, isKnownPrefix: (prefix: string) => boolean): string[] {
-  const alphabet = /[а-я]/.test(word) ? 'абвгдежзийклмнопрстуфхцчшщъыьэюя' : 'abcdefghijklmnopqrstuvwxyz';
-  const edits: string[] = [];
-  for (let index = 0; index <= word.length; index++) {
-    const [head, tail] = [word.slice(0, index), word.slice(index)];
-    if (!isKnownPrefix(head)) break;
-    edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of alphabet) edits.push(head + letter + tail, head + letter + tail.slice(1));
-  }
-  return edits;
-}
