@@ -7,23 +7,28 @@ export const { Accuracy, ActivityType, PermissionStatus } =
 /** The phone's state. A null `position` means that the permission is denied. */
 export const fakeLocation = {
   position: null as Coordinates | null,
+  accuracyMeters: 5,
+  canAskAgain: false,
   /** The options of the running background task, or null when it is stopped. */
   taskOptions: null as { timeInterval?: number } | null,
 };
 
 export function resetFakeLocation(): void {
-  Object.assign(fakeLocation, { position: null, taskOptions: null });
+  Object.assign(fakeLocation, { position: null, accuracyMeters: 5, canAskAgain: false, taskOptions: null });
 }
 
 export function buildLocationObject({ lat, lng }: Coordinates) {
-  return { coords: { latitude: lat, longitude: lng, heading: 90, accuracy: 5 }, timestamp: Date.now() };
+  return {
+    coords: { latitude: lat, longitude: lng, heading: 90, accuracy: fakeLocation.accuracyMeters },
+    timestamp: Date.now(),
+  };
 }
 
 export async function getForegroundPermissionsAsync() {
   const granted = fakeLocation.position !== null;
-  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: false };
+  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: fakeLocation.canAskAgain };
 }
-export const requestForegroundPermissionsAsync = getForegroundPermissionsAsync;
+export const requestForegroundPermissionsAsync = () => getForegroundPermissionsAsync();
 
 export async function getLastKnownPositionAsync() {
   return fakeLocation.position && buildLocationObject(fakeLocation.position);
