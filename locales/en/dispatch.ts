@@ -56,7 +56,7 @@ export const dispatch = {
   },
   firstDay: {
     title: 'Welcome to Kareta',
-    message: 'Three steps, and you are taking orders.',
+    message: 'Three steps and you can take orders.',
     fleet: {
       title: 'Add a driver',
       done: 'The fleet has a driver',
@@ -90,7 +90,10 @@ export const dispatch = {
       title: 'Driver is running late',
       advice: 'They are still on their previous trip. Replace them or warn the passenger.',
     },
-    car_silent: { title: 'Car is silent', advice: 'No position for over 3 minutes. Call the driver.' },
+    car_silent: {
+      title: 'No signal from the car',
+      advice: 'No position for over 3 minutes. Call the driver.',
+    },
     trip_unseen: { title: 'Driver has not seen the trip', advice: 'Call the driver or replace them.' },
     awaiting_approval: { title: 'Needs approval', advice: 'Approve the order or decline it.' },
     wishes_to_review: {
@@ -99,12 +102,12 @@ export const dispatch = {
     },
     nanny_needed: { title: 'Needs a nanny', advice: 'Choose a free nanny from the roster.' },
     wish_unmet: {
-      title: 'Car does not fit',
+      title: 'Car is unsuitable',
       advice: 'Find a car that meets the wishes, or confirm that this one will do.',
     },
     requested_driver: {
       title: 'Preferred driver requested',
-      advice: 'Assign them, or someone else if they are busy. We tell the passenger about a substitute.',
+      advice: 'Assign them, or someone else if they are busy. We will tell the passenger about a substitute.',
     },
     payment_unavailable: {
       title: 'Corporate account unavailable',
@@ -122,7 +125,7 @@ export const dispatch = {
     phone: 'Caller’s phone',
     find: 'Find',
     startTitle: 'Start with the number',
-    startMessage: 'We find the caller, their places and their current orders.',
+    startMessage: 'We will find the caller, their places and their current orders.',
     keyboardHint: 'No mouse needed: Tab moves on, Enter chooses',
     staffPhone: 'This is a staff member’s number. An order needs a different one',
     favorites: 'Favourite places',
@@ -131,7 +134,6 @@ export const dispatch = {
     newCaller: 'New caller',
     newCallerHint: 'This number has not called before. Ask for a name.',
     name: 'Caller’s name',
-    create: 'Continue',
     nextCall: 'Next call',
     openOrders: 'Current orders',
     noOpenOrders: 'No current orders',
@@ -229,7 +231,7 @@ export const dispatch = {
   assign: {
     replaceTitle: 'Replace the driver?',
     replaceWarning:
-      '{{name}} takes over. {{replacedName}} loses the trip and its chat at once. We tell the passenger.',
+      '{{name}} takes over. {{replacedName}} loses the trip and its chat at once. We will tell the passenger.',
     mismatchTitle: 'Not a full match',
     classHint: 'The order is for {{name}}. Its price stays the same.',
     routeConflict: 'On route No.\u00A0{{number}} then',
@@ -256,10 +258,10 @@ export const dispatch = {
   },
   lacks: {
     class: 'Another class: {{name}}',
-    child_seat: 'Lacks group {{category}} seats',
+    child_seat: 'Lacks category {{category}} seats',
     luggage: 'No room for the bags',
     pet: 'Does not take pets',
-    elderly_help: 'Not trained to help the elderly',
+    elderly_help: 'Not trained to help elderly passengers',
   },
   nanny: {
     done: '{{name}} is the nanny',
@@ -277,7 +279,7 @@ export const dispatch = {
     reasons: {
       no_free_driver: 'No driver is free at that time. Offer the passenger another time or fewer cars.',
       no_fitting_driver:
-        'The free drivers have another class or cannot meet the wishes. Choose a driver yourself.',
+        'The free drivers have another class or cannot meet the wishes. Open a car below and choose its driver yourself.',
     },
     shortfall_one: '{{count}} car is still without a driver',
     shortfall_other: '{{count}} cars are still without a driver',
@@ -286,7 +288,7 @@ export const dispatch = {
     action: 'Approve',
     title: 'Approve order No.\u00A0{{number}}',
     price: 'Price per car, ₽',
-    priceHint: 'Wishes included. Leave it empty to keep {{price}}. We tell the passenger the price.',
+    priceHint: 'Wishes included. Leave it empty to keep {{price}}. We will tell the passenger the price.',
     total_one: 'Total for {{count}} car',
     total_other: 'Total for {{count}} cars',
     done: 'Order approved',
@@ -305,8 +307,8 @@ export const dispatch = {
       done: 'Order declined',
     },
     trip: { title: 'Cancel car {{number}}?', confirm: 'Cancel this car', done: 'Car cancelled' },
-    message_one: '{{count}} car will be cancelled. We tell the passenger why.',
-    message_other: '{{count}} cars will be cancelled. We tell the passenger why.',
+    message_one: '{{count}} car will be cancelled. We will tell the passenger why.',
+    message_other: '{{count}} cars will be cancelled. We will tell the passenger why.',
     reason: 'Reason',
     comment: 'Comment for the passenger',
     reasons: {

@@ -58,7 +58,7 @@ export function CallerWorkspace({ caller, draft, onChangeDraft, onEndCall }: Cal
       )}
       <View style={styles.panes}>
         {(!isStacked || tab === 'newOrder') && (
-          <FocusOnMount key={creation.data?.id} style={styles.builder}>
+          <FocusOnMount key={creation.data?.id} style={styles.pane}>
             {creation.data ? (
               <PlacedOrder
                 order={creation.data}
@@ -80,7 +80,7 @@ export function CallerWorkspace({ caller, draft, onChangeDraft, onEndCall }: Cal
           </FocusOnMount>
         )}
         {(!isStacked || tab === 'openOrders') && (
-          <View style={styles.details}>
+          <View style={styles.pane}>
             <ScrollArea contentStyle={styles.detailsContent}>
               <CallerOrders orders={caller.openOrders} />
               {!isStacked && !creation.data && (
@@ -89,8 +89,8 @@ export function CallerWorkspace({ caller, draft, onChangeDraft, onEndCall }: Cal
               {!isStacked && (
                 <RideMap
                   isInteractive={false}
-                  pickup={draft.origin}
-                  destination={draft.destination}
+                  pickup={creation.data?.originPlace ?? draft.origin}
+                  destination={creation.data?.destPlace ?? draft.destination}
                   style={styles.map}
                 />
               )}
@@ -105,8 +105,7 @@ export function CallerWorkspace({ caller, draft, onChangeDraft, onEndCall }: Cal
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: layout.margin, paddingBottom: space.sm },
   panes: { flex: 1, flexDirection: 'row' },
-  builder: { flex: 4 },
-  details: { flex: 3 },
+  pane: { flex: 1 },
   detailsContent: {
     gap: space.lg,
     paddingHorizontal: layout.margin,
