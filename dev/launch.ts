@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
-import { formatPhone } from '@/domain/phone';
+import { formatPlainPhone } from '@/domain/phone';
 import { runCommand } from '@/server/commands/run-command';
 import { loadConfig } from '@/server/config';
 import { stopOnSignal } from '@/server/shutdown';
@@ -34,7 +34,7 @@ function startBundler(serverUrl: string, appPort: number, isLan: boolean) {
 
 function printInstructions(appUrl: string, serverUrl: string): void {
   const logins = Object.entries(TEST_LOGINS).map(
-    ([role, { phone }]) => `  ${role.padEnd(11)} ${formatPhone(phone)}`,
+    ([role, { phone }]) => `  ${role.padEnd(11)} ${formatPlainPhone(phone)}`,
   );
   console.log(`
 Kareta is running.
@@ -73,7 +73,7 @@ runCommand(async () => {
   console.log('Preparing the development database...');
   await ensureDemoData(config, { shouldReset: flags.reset });
   const server = await startDevServer(config, ({ phone, text }) =>
-    console.log(`SMS to ${formatPhone(phone)}: ${text}`),
+    console.log(`SMS to ${formatPlainPhone(phone)}: ${text}`),
   );
   printInstructions(appUrl, serverUrl);
 

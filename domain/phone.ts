@@ -29,6 +29,7 @@ export function normalizeAccountPhone(text: string): string | null {
   return isRussian || isForeign ? phone : null;
 }
 
-export function formatPhone(phone: string): string {
+/** ASCII only, for an SMS or an input. Screens use `formatPhone`, which does not wrap. */
+export function formatPlainPhone(phone: string): string {
   return phone.replace(/^\+7(\d{3})(\d{3})(\d{2})(\d{2})$/, '+7 $1 $2-$3-$4');
 }

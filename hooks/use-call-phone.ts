@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '@/domain/phone';
 import { callPhone } from '@/lib/call-phone';
+import { formatPhone } from '@/lib/phone-text';
 import { showToast } from '@/store/toast';
 import { useConfig } from './config';
 

@@ -11,7 +11,7 @@ import {
   MOSCOW_OFFSET_MINUTES,
   type Instant,
 } from '@/domain/moscow-time';
-import { formatPhone } from '@/domain/phone';
+import { formatPhone } from './phone-text';
 
 const NO_BREAK_SPACE = '\u00A0';
 const DATE_LOCALES = { ru, en: enGB };

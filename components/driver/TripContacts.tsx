@@ -6,9 +6,9 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { colors, space } from '@/constants/theme';
 import type { DriverTrip } from '@/domain/contracts/driver';
-import { formatPhone } from '@/domain/phone';
 import { findWish } from '@/domain/wishes';
 import { useCallPhone } from '@/hooks/use-call-phone';
+import { formatPhone } from '@/lib/phone-text';
 
 /** The person to pick up comes first. That is the rider, when the ride was booked for someone else. */
 function listContacts({ order, nanny }: DriverTrip) {

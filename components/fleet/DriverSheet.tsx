@@ -11,7 +11,7 @@ import { Switch } from '@/components/core/Switch';
 import { LicensePlate } from '@/components/vehicles/LicensePlate';
 import { driverRequestSchema, type Driver, type DriverRequest } from '@/domain/contracts/fleet';
 import { SEAT_CATEGORIES, SERVICE_CLASSES } from '@/domain/enums';
-import { formatPhone } from '@/domain/phone';
+import { formatPlainPhone } from '@/domain/phone';
 import { parsePlate } from '@/domain/plate';
 import { MAX_CHILD_SEATS } from '@/domain/wishes';
 import { useSaveDriver } from '@/hooks/fleet';
@@ -35,7 +35,7 @@ export function DriverSheet({ driver, onClose }: { driver?: Driver; onClose: () 
   const { t } = useTranslation();
   const saveDriver = useSaveDriver(driver?.id);
   const initialValues: typeof NEW_DRIVER = driver
-    ? { ...driver, phone: formatPhone(driver.phone) }
+    ? { ...driver, phone: formatPlainPhone(driver.phone) }
     : NEW_DRIVER;
   const form = useForm(driverRequestSchema, initialValues, async (request) => {
     await saveDriver.mutateAsync(request);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactNameField, ContactPhoneField } from '@/components/core/ContactFields';
 import { FormSheet } from '@/components/core/FormSheet';
 import { staffRequestSchema, type StaffMember } from '@/domain/contracts/fleet';
-import { formatPhone } from '@/domain/phone';
+import { formatPlainPhone } from '@/domain/phone';
 import { useSaveStaffMember, type StaffGroup } from '@/hooks/fleet';
 import { useForm } from '@/hooks/use-form';
 import { useSession } from '@/store/session';
@@ -20,7 +20,7 @@ export function StaffSheet({ group, member, onClose }: StaffSheetProps) {
   const { t } = useTranslation();
   const profileId = useSession((session) => session.profile?.id);
   const saveMember = useSaveStaffMember(group, member?.id);
-  const initialValues = { name: member?.name ?? '', phone: formatPhone(member?.phone ?? '') };
+  const initialValues = { name: member?.name ?? '', phone: formatPlainPhone(member?.phone ?? '') };
   const form = useForm(staffRequestSchema, initialValues, async (request) => {
     await saveMember.mutateAsync(request);
     onClose();

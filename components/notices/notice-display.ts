@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { IconName } from '@/components/core/Icon';
 import type { Tone } from '@/constants/theme';
 import type { NoticeKind } from '@/domain/contracts/notices';
+import { preventPhoneWrapping } from '@/lib/phone-text';
 import type { PushMessage } from '@/lib/push-channel';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
@@ -47,11 +48,15 @@ function getNoticeHref({ orderId, routeRequestId }: PushMessage): Href {
 }
 
 export function openNotice(notice: PushMessage): void {
-  router.navigate(getNoticeHref(notice));
+  const href = getNoticeHref(notice);
+  // A driver's or dispatcher's target is the bottom of the stack, and `navigate` would mount a second copy of it.
+  const isInStack = useSession.getState().profile?.role !== 'passenger' && router.canDismiss();
+  if (isInStack) router.dismissTo(href);
+  else router.navigate(href);
 }
 
 export function showNoticeToast(notice: PushMessage): void {
   const tone = notice.kind && NOTICE_STYLES[notice.kind].tone;
   const toastTone = tone === 'success' || tone === 'danger' ? tone : 'info';
-  showToast(`${notice.title}. ${notice.body}`, toastTone, () => openNotice(notice));
+  showToast(`${notice.title}. ${preventPhoneWrapping(notice.body)}`, toastTone, () => openNotice(notice));
 }

@@ -74,7 +74,7 @@ export function PhoneScreen() {
           hint={t(isSessionExpired ? 'signIn.sessionExpired' : 'signIn.phoneHint')}
           error={getFieldErrorText(phoneError)}
           icon="call"
-          placeholder="+7 900 000-00-00"
+          placeholder="+7 900 000 00 00"
           keyboardType="phone-pad"
           autoComplete="tel"
           maxLength={40}

@@ -1,8 +1,8 @@
 import { Banner } from '@/components/core/Banner';
 import { Button } from '@/components/core/Button';
-import { formatPhone } from '@/domain/phone';
 import { useCallPhone, useSupportPhone } from '@/hooks/use-call-phone';
 import { useErrorText } from '@/hooks/use-error-text';
+import { formatPhone } from '@/lib/phone-text';
 
 /** Shows the dispatcher's number, because a person who cannot sign in can still order by phone. */
 export function SignInError({ error }: { error: unknown }) {

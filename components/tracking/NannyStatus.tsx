@@ -6,8 +6,8 @@ import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { colors } from '@/constants/theme';
 import type { Trip } from '@/domain/contracts/order';
-import { formatPhone } from '@/domain/phone';
 import { useCallPhone } from '@/hooks/use-call-phone';
+import { formatPhone } from '@/lib/phone-text';
 
 export function NannyStatus({ trip: { nanny, driver } }: { trip: Trip }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { WishRequest } from '@/domain/contracts/wish';
-import { formatPhone } from '@/domain/phone';
 import { getWishQuantity } from '@/domain/wishes';
+import { formatPhone } from '@/lib/phone-text';
 
 export const ELDERLY_HELP_OPTIONS = ['isDoorToDoor', 'hasWheelchair', 'needsBagHelp'] as const;
 

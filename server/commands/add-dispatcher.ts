@@ -1,6 +1,6 @@
 import { validateInput } from '@/domain/contracts/field-errors';
 import { staffRequestSchema } from '@/domain/contracts/fleet';
-import { formatPhone } from '@/domain/phone';
+import { formatPlainPhone } from '@/domain/phone';
 import { loadDatabaseUrl } from '@/server/config';
 import { createPool, createQueryBuilder } from '@/server/db/connection';
 import { migrateDatabase } from '@/server/db/migrate';
@@ -30,9 +30,9 @@ runCommand(async () => {
     { role: 'dispatcher', name, phone, createdAt: new Date() },
   );
   if (profile.role !== 'dispatcher')
-    throw new Error(`${formatPhone(phone)} already belongs to a ${profile.role}. Use another phone.`);
+    throw new Error(`${formatPlainPhone(phone)} already belongs to a ${profile.role}. Use another phone.`);
   // Repeating the command is how an operator restores a blocked dispatcher.
   await db.updateTable('profiles').set({ name, isBlocked: false }).where('id', '=', profile.id).execute();
   await pool.end();
-  console.log(`${name} can now sign in as a dispatcher with ${formatPhone(phone)}.`);
+  console.log(`${name} can now sign in as a dispatcher with ${formatPlainPhone(phone)}.`);
 });

@@ -1,5 +1,5 @@
 import { getMoscowDate } from '@/domain/moscow-time';
-import { formatPhone } from '@/domain/phone';
+import { formatPlainPhone } from '@/domain/phone';
 import { hasCarArrived } from '@/domain/trip-state';
 import type { Config } from '@/server/config';
 import {
@@ -118,7 +118,7 @@ function* planArrivalNotices(change: OrderChange): Generator<Content> {
 
 function* planChildNotices(change: OrderChange, config: Config): Generator<Content> {
   const { order } = change;
-  const supportPhone = formatPhone(config.supportPhone);
+  const supportPhone = formatPlainPhone(config.supportPhone);
   const nannyEvent = findEvent(change, 'nanny_assigned');
   const [nannyTrip] = listEventTrips(change, 'nanny_assigned');
   if (nannyEvent && nannyTrip) {

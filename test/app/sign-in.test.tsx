@@ -29,7 +29,7 @@ test('an SMS failure offers the dispatcher’s phone', async () => {
   api.refuse('POST /sessions/code', 'sms_unavailable');
   await requestCode();
 
-  expect(await screen.findByText('+7 495 000-00-00')).toBeOnTheScreen();
+  expect(await screen.findByText('+7 495 000 00 00')).toBeOnTheScreen();
 });
 
 test('a wrong code is reported and cleared', async () => {

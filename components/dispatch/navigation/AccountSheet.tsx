@@ -5,7 +5,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Sheet } from '@/components/core/Sheet';
 import { LanguageSwitch } from '@/components/support/LanguageSwitch';
 import { SignOutButton } from '@/components/support/SignOutButton';
-import { formatPhone } from '@/domain/phone';
+import { formatPhone } from '@/lib/phone-text';
 import { useSession } from '@/store/session';
 import type { ConsoleSection } from './use-console-sections';
 

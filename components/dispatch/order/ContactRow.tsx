@@ -4,8 +4,8 @@ import { IconButton } from '@/components/core/IconButton';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { colors } from '@/constants/theme';
-import { formatPhone } from '@/domain/phone';
 import { useCallPhone } from '@/hooks/use-call-phone';
+import { formatPhone } from '@/lib/phone-text';
 import { joinDetails } from '../order-text';
 
 interface ContactRowProps {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/core/Button';
-import { formatPhone } from '@/domain/phone';
 import { useCaller } from '@/hooks/callers';
+import { formatPhone } from '@/lib/phone-text';
 import { ConsolePage } from '../ConsolePage';
 import { useColumnCount } from '../use-column-count';
 import { CallerLookup } from './CallerLookup';
