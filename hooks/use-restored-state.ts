@@ -2,15 +2,18 @@ import type { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { applyLanguage } from '@/lib/i18n';
 import { createPersistOptions } from '@/lib/query-cache';
 import type { Services } from '@/lib/services';
 import { hydrateStoresOnce } from '@/store/persisted-store';
+import '@/store/register-stores';
 import { expireSession, useSession } from '@/store/session';
+import { useSettings } from '@/store/settings';
 
 const TOKEN_RETRY_DELAY_MS = 500;
 const MAX_FOREGROUND_FAILURES = 10;
 
-/** Loads the stores, the query cache and the session token. Returns true once all three are in memory. */
+/** Loads the stores, the query cache, the texts and the session token. Returns true once all are in memory. */
 export function useRestoredState({ storage, tokenStore }: Services, queryClient: QueryClient): boolean {
   const [isRestored, setIsRestored] = useState(false);
 
@@ -39,6 +42,7 @@ export function useRestoredState({ storage, tokenStore }: Services, queryClient:
     // An unreadable cache is discarded, and the app starts without it.
     void Promise.allSettled([hydrateStoresOnce(storage), cacheRestored])
       .then(() => queryClient.invalidateQueries({ refetchType: 'none' }))
+      .then(() => applyLanguage(useSettings.getState().language))
       .then(restoreToken);
 
     return () => {

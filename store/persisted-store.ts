@@ -72,7 +72,7 @@ export async function hydrateStoresOnce(storage: KeyValueStorage): Promise<void>
   await hydration;
 }
 
-/** Also removes the stored state of stores whose chunk has not been loaded. */
+/** Also removes the stored query cache, whose key has the same prefix. */
 export async function clearAccountStores(storage: KeyValueStorage): Promise<void> {
   const isAccountKey = (key: string) => key.startsWith(ACCOUNT_KEY_PREFIX);
   for (const store of registeredStores) {
