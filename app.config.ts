@@ -10,13 +10,17 @@ const PERMISSION_TEXTS = {
       'Геопозиция нужна, чтобы подставить адрес подачи, а водителям — чтобы показывать машину пассажиру и диспетчеру.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'На смене и в поездке Карета передаёт положение машины, даже если экран заблокирован или открыт навигатор.',
+    NSMotionUsageDescription:
+      'Датчики движения нужны только модулю геопозиции. Карета не читает и не хранит их данные.',
   },
   en: {
     CFBundleDisplayName: 'Kareta',
     NSLocationWhenInUseUsageDescription:
       'Your location fills in the pickup address. For drivers, it shows the car to the passenger and the dispatcher.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'On shift and during a trip, Kareta shares the car’s position even when the screen is locked or a navigator is open.',
+      'On shift and during a trip, Kareta shares the car’s position even when the screen is locked or a navigation app is open.',
+    NSMotionUsageDescription:
+      'Only the location module refers to motion sensors. Kareta does not read or store their data.',
   },
 };
 
@@ -53,7 +57,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
@@ -67,7 +71,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           PERMISSION_TEXTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects such a build without this text.
+        motionUsagePermission: PERMISSION_TEXTS.en.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

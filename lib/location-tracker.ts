@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import type { FixHandler, TrackingOptions, TrackingStatus } from './location-fix';
+import { ensureLocationPermission } from './location-permission';
 
 const TASK_NAME = 'driver-location';
 
@@ -15,14 +16,10 @@ export function defineLocationTask(handleFix: FixHandler): void {
 }
 
 export async function startTracking({ intervalMs, notification }: TrackingOptions): Promise<TrackingStatus> {
-  // A request pauses the Android activity, so repeating one on every return to the app would loop.
-  let permission = await Location.getForegroundPermissionsAsync();
-  if (permission.status === Location.PermissionStatus.UNDETERMINED) {
-    permission = await Location.requestForegroundPermissionsAsync();
-    // Optional: updates started in the foreground continue without it, but do not survive termination.
-    if (permission.granted) await Location.requestBackgroundPermissionsAsync();
-  }
-  if (!permission.granted) return 'denied';
+  const { isGranted, wasRequested } = await ensureLocationPermission();
+  if (!isGranted) return 'denied';
+  // Optional: updates started in the foreground continue without it, but do not survive termination.
+  if (wasRequested) await Location.requestBackgroundPermissionsAsync();
 
   await Location.startLocationUpdatesAsync(TASK_NAME, {
     accuracy: Location.Accuracy.High,
