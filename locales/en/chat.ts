@@ -1,7 +1,7 @@
 export const chat = {
   title: 'Chat',
   titleWithUnread: 'Chat, {{unreadCount}} unread',
-  order: 'Order {{number}}',
+  order: 'Order No.\u00A0{{number}}',
   messages: 'Conversation',
   message: 'Message',
   send: 'Send',

@@ -70,7 +70,7 @@ export const companies = {
     emptyTitle: 'No finished trips',
     emptyMessage: 'A trip joins the statement when it finishes, under the Moscow date of its pickup.',
     rider: 'Rider: {{name}}',
-    costCenter: 'Cost center: {{name}}',
+    costCenter: 'Cost centre: {{name}}',
   },
   deletedAccount: 'Deleted account',
   passenger: 'Passenger',

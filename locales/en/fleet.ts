@@ -13,9 +13,9 @@ export const fleet = {
   plateHint: 'Standard (А123ВС777) or taxi (АВ12377). Latin letters work too.',
   childSeats: 'Child seats carried',
   acceptsPets: 'Takes pets',
-  hasElderlyTraining: 'Trained to help the elderly',
+  hasElderlyTraining: 'Trained to help elderly passengers',
   rating: 'rated\u00A0{{rating}}',
-  equipment: { seats: 'Seat groups {{categories}}', pets: 'Pets', elderly: 'Elderly help' },
+  equipment: { seats: 'Seat categories {{categories}}', pets: 'Pets', elderly: 'Elderly help' },
   statuses: { blocked: 'Blocked', onTrip: 'On a trip', onShift: 'On shift', offShift: 'Off shift' },
   block: { action: 'Block', title: 'Block this person?' },
   unblock: {

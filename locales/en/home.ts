@@ -1,6 +1,6 @@
 export const home = {
   addPlace: 'Add a place',
-  continueOrder: 'Continue the order',
+  continueOrder: 'Continue your order',
   routes: 'Regular routes',
-  rentals: 'Long-term rental',
+  rentals: 'Self-drive rental',
 };

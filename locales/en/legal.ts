@@ -7,7 +7,7 @@ export const legal = {
     sections: {
       account: {
         title: 'Your account',
-        body: 'Your phone number, name, language, the time you consented to data processing, and your favorite places. SMS codes and session keys are stored only as hashes. To limit how many codes are sent, we briefly keep request counters by phone number and IP address.',
+        body: 'Your phone number, name, language, the time you consented to data processing, and your favourite places. SMS codes and session keys are stored only as hashes. To limit how many codes are sent, we briefly keep request counters by phone number and IP address.',
       },
       orders: {
         title: 'Orders',
@@ -19,7 +19,7 @@ export const legal = {
       },
       location: {
         title: 'Location',
-        body: 'With your permission, the app finds where you are and sends the coordinates to the server to look up the nearest address. Only the points of orders and favorite places are saved. For a driver we keep the latest position on a shift or trip, with no movement history.',
+        body: 'With your permission, the app finds where you are and sends the coordinates to the server to look up the nearest address. Only the points of orders and favourite places are saved. For a driver we keep the latest position on a shift or trip, with no movement history.',
       },
       payment: {
         title: 'Payment',
@@ -31,11 +31,11 @@ export const legal = {
       },
       device: {
         title: 'On your device',
-        body: 'The session key, drafts, unsent messages, and a copy of your trips, chats, favorites and payment methods for offline use. Signing out removes them.',
+        body: 'The session key, drafts, unsent messages, and a copy of your trips, chats, favourites and payment methods for offline use. Signing out removes them.',
       },
       deletion: {
         title: 'Deletion',
-        body: 'We keep your data while the account exists. You can delete it, and so withdraw consent, from Profile. Trips stay in our accounts without your name, phone, addresses, messages or comments: the date, class, district to about 10 km, distance, services, fare, cost center and stars.',
+        body: 'We keep your data while the account exists. You can delete it, and so withdraw consent, from Profile. Trips stay in our accounts without your name, phone, addresses, messages or comments: the date, class, district to about 10 km, distance, services, fare, cost centre and stars.',
       },
     },
   },
@@ -66,7 +66,7 @@ export const legal = {
       },
       children: {
         title: 'Children',
-        body: 'Choose a seat group for each child. A nanny escort is ordered together with a child seat. At the end of the trip, the nanny hands the child to the meeting adult.',
+        body: 'Choose a seat category for each child. A nanny escort is ordered together with a child seat. At the end of the trip, the nanny hands the child to the meeting adult.',
       },
       requests: {
         title: 'Routes and rentals',

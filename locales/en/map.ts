@@ -1,7 +1,7 @@
 export const map = {
   title: 'Map',
   updating: 'updating',
-  recenter: 'Recenter the map',
+  recenter: 'Recentre the map',
   field: { origin: 'From', destination: 'To' },
   prompt: { origin: 'Where from?', destination: 'Where to?', favorite: 'New place' },
   preorderOnly: 'Available as pre-order only',
@@ -12,10 +12,10 @@ export const map = {
   searchPlaceholder: 'Address or place',
   clear: 'Clear',
   chooseOnMap: 'Choose on the map',
-  groups: { current: 'You are here', favorite: 'Favorites', recent: 'Recent' },
+  groups: { current: 'You are here', favorite: 'Favourites', recent: 'Recent' },
   missingHouse: 'House {{house}} not found — show it on the map',
-  saveFavorite: 'Save as favorite: {{place}}',
-  isFavorite: 'Already a favorite: {{place}}',
+  saveFavorite: 'Save as favourite: {{place}}',
+  isFavorite: 'Already a favourite: {{place}}',
   noResults: { title: 'Nothing found', message: 'Check the spelling, or choose the point on the map.' },
   noHistory: {
     title: 'Start typing an address',
@@ -44,6 +44,6 @@ export const map = {
     title: 'Save place',
     name: 'Name',
     suggestions: { home: 'Home', office: 'Office', school: 'School' },
-    saved: '“{{label}}” is now a favorite',
+    saved: '“{{label}}” is now a favourite',
   },
 };

@@ -1,10 +1,10 @@
 export const routes = {
   title: 'Regular routes',
-  number: 'Route\u00A0{{number}}',
+  number: 'Route No.\u00A0{{number}}',
   create: 'New route',
   emptyTitle: 'Order it once',
   emptyMessage:
-    'To school, work or practice: a car comes on the days you choose, with the same driver if you like.',
+    'To school, work or lessons: a car comes on the days you choose, with the same driver if you like.',
   states: { new: 'In review', active: 'Active', paused: 'Paused', declined: 'Declined', ended: 'Ended' },
   perRide: '{{price}} a ride',
   form: {
@@ -20,7 +20,7 @@ export const routes = {
     time: 'Pickup time',
     moscowTime: 'Pickup time in Moscow',
     permanentDriver: 'Permanent driver',
-    permanentDriverHint: 'One driver for every ride. We tell you of any substitute',
+    permanentDriverHint: 'One driver for every ride. We will tell you about any substitute',
     class: 'Class',
     priceHint: '{{price}} a ride. A dispatcher will confirm the route',
     priceOnRequest: 'The route leaves the region, so a dispatcher will set the price',
@@ -30,7 +30,7 @@ export const routes = {
   detail: {
     inReview: 'A dispatcher will check the schedule and find a car. We will tell you when the route starts.',
     declined: 'The dispatcher declined this request',
-    paused: 'No rides from {{startDate}} to {{endDate}}, both included.',
+    paused: 'No rides from {{startDate}} to {{endDate}} inclusive.',
     resume: 'Resume',
     resumed: 'Route resumed',
     nanny: 'Nanny',
@@ -48,7 +48,7 @@ export const routes = {
     endMessage: 'All its future rides will be cancelled, free of charge.',
   },
   rides: {
-    title: 'Coming rides',
+    title: 'Upcoming rides',
     statuses: { planned: 'Planned', skipped: 'Skipped', paused: 'Paused' },
     failures: {
       corporate_unavailable: 'Not ordered: corporate account unavailable',
@@ -106,9 +106,9 @@ export const routes = {
     fits: 'Fits',
     preferred: 'Requested by the passenger',
     lacks: 'Cannot provide: {{wishes}}',
-    conflicts: { route: 'Busy: route\u00A0{{number}}', order: 'Busy: order\u00A0{{number}}' },
+    conflicts: { route: 'Busy: route No.\u00A0{{number}}', order: 'Busy: order No.\u00A0{{number}}' },
     week: 'Driver’s week',
     freeDay: 'Free',
-    orderNumber: 'Order\u00A0{{number}}',
+    orderNumber: 'Order No.\u00A0{{number}}',
   },
 };

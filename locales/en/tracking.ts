@@ -110,7 +110,7 @@ export const tracking = {
     title: 'Wishes',
     edit: 'Edit wishes',
     editable: 'You can change them until the car arrives',
-    locked: 'They cannot change once the car has arrived',
+    locked: 'They cannot be changed once the car has arrived',
     saved: 'Wishes saved',
   },
   facts: {
@@ -124,7 +124,7 @@ export const tracking = {
     recipient: 'Recipient',
     recipientPhone: 'Phone',
     cargo: 'Parcel',
-    costCenter: 'Cost center',
+    costCenter: 'Cost centre',
     note: 'Note to the driver',
   },
   cancel: {

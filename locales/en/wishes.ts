@@ -13,12 +13,12 @@ export const wishes = {
     child_seat: 'The driver gets the seats ready before setting off. Up to three in one car.',
     nanny:
       'A nanny rides with your child and hands them over at the destination. The nanny’s name and phone will be in your order.',
-    pet: 'We match you with a driver who takes pets.',
+    pet: 'We will match you with a driver who takes pets.',
     luggage: 'Suitcases, pushchairs and large bags. Hand luggage doesn’t count.',
     parcels: 'Boxes and bags in addition to the main parcel.',
     elderly_help: 'A dispatcher reviews this order first and picks a trained driver.',
     sign_meet: 'The driver waits with a sign in arrivals, on the platform or at the door.',
-    preferred_driver: 'A dispatcher checks that the driver is free. We tell you of any substitute.',
+    preferred_driver: 'A dispatcher checks that the driver is free. We will tell you about any substitute.',
     silent: 'No music and no small talk.',
   },
   seat: {
@@ -61,7 +61,7 @@ export const wishes = {
   sign: { text: 'Text on the sign', placeholder: 'Guest or company name', quoted: '“{{text}}”' },
   driver: {
     letDispatchChoose: 'Let dispatch choose',
-    dispatchChooses: 'Chosen by dispatch',
+    dispatchChooses: 'Dispatch will choose',
     empty: 'Drivers you have ridden with will appear here',
     rating: 'rated {{rating}}',
     tripCount_one: '{{count}} trip',

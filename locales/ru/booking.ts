@@ -108,7 +108,7 @@ export const booking = {
   },
   submit: {
     comfort_plus: 'Заказать Комфорт+',
-    minivan: 'Заказать минивэн',
+    minivan: 'Заказать Минивэн',
     business: 'Заказать Бизнес',
     vip: 'Заказать VIP',
     delivery: 'Отправить посылку',

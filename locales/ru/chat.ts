@@ -1,7 +1,7 @@
 export const chat = {
   title: 'Чат',
   titleWithUnread: 'Чат, непрочитанных: {{unreadCount}}',
-  order: 'Заказ № {{number}}',
+  order: 'Заказ №\u00A0{{number}}',
   messages: 'Переписка',
   message: 'Сообщение',
   send: 'Отправить',

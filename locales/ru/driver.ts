@@ -4,7 +4,7 @@ export const driver = {
   orderNumber: 'Заказ №\u00A0{{number}}',
   carOfOrder: '{{className}} · машина {{carNumber}} из {{carCount}}',
   now: 'Сейчас',
-  asSoonAsPossible: 'На ближайшее время',
+  asSoonAsPossible: 'Как можно скорее',
   unseen: 'Новая',
   acknowledge: 'Понятно',
   backToTrips: 'К списку поездок',
@@ -83,7 +83,7 @@ export const driver = {
   },
   facts: {
     route: 'Маршрут',
-    note: 'Комментарий к заказу',
+    note: 'Комментарий водителю',
     transferNumber: 'Рейс или поезд',
     cargo: 'Что везём',
     estimate: '{{amount}} без учёта ожидания',
@@ -114,7 +114,7 @@ export const driver = {
     byDispatcher: 'Диспетчер отменил поездку. Ехать не нужно.',
   },
   unavailable: {
-    title: 'Поездка больше не за вами',
+    title: 'Поездка недоступна',
     message: 'Диспетчер передал её другому водителю, или она закончилась больше часа назад.',
   },
   queue: {
@@ -135,11 +135,11 @@ export const driver = {
     openSettings: 'Открыть настройки',
     denied: {
       title: 'Нет доступа к геопозиции',
-      message: 'Клиент и диспетчер не видят машину. Разрешите доступ в настройках.',
+      message: 'Заказчик и диспетчер не видят машину. Разрешите доступ в настройках.',
     },
     undelivered: {
       title: 'Геопозиция не передаётся',
-      message: 'Клиент и диспетчер не видят, где вы. Проверьте GPS и связь.',
+      message: 'Заказчик и диспетчер не видят, где вы. Проверьте GPS и связь.',
     },
   },
   profile: {

@@ -14,7 +14,7 @@ export const fleet = {
   childSeats: 'Детские кресла в машине',
   acceptsPets: 'Возит животных',
   hasElderlyTraining: 'Обучен помогать пожилым',
-  rating: 'оценка\u00A0{{rating}}',
+  rating: 'рейтинг\u00A0{{rating}}',
   equipment: { seats: 'Кресла гр.\u00A0{{categories}}', pets: 'Животные', elderly: 'Помощь пожилым' },
   statuses: { blocked: 'Блокировка', onTrip: 'На заказе', onShift: 'На смене', offShift: 'Не на смене' },
   block: { action: 'Заблокировать', title: 'Заблокировать?' },
@@ -72,7 +72,7 @@ export const fleet = {
       silent: 'Тишина',
     },
     samples: {
-      title: 'Сколько выйдет',
+      title: 'Примеры стоимости',
       short: 'Рядом',
       city: 'По городу',
       airport: 'В аэропорт, 2 места багажа',

@@ -1,7 +1,7 @@
 export const map = {
   title: 'Карта',
   updating: 'обновляется',
-  recenter: 'Вернуть карту на место',
+  recenter: 'Центрировать карту',
   field: { origin: 'Откуда', destination: 'Куда' },
   prompt: { origin: 'Откуда поедем?', destination: 'Куда едем?', favorite: 'Новое место' },
   preorderOnly: 'Доступно только по предзаказу',
@@ -16,7 +16,7 @@ export const map = {
   missingHouse: 'Дом {{house}} не нашли — укажите его на карте',
   saveFavorite: 'В избранное: {{place}}',
   isFavorite: 'Уже в избранном: {{place}}',
-  noResults: { title: 'Ничего не нашли', message: 'Проверьте написание или укажите точку на карте.' },
+  noResults: { title: 'Ничего не найдено', message: 'Проверьте написание или укажите точку на карте.' },
   noHistory: { title: 'Начните вводить адрес', message: 'Улица и дом, метро, вокзал, аэропорт или город.' },
   credit: 'Адреса: © участники OpenStreetMap, GeoNames',
   terminal: {

@@ -22,7 +22,7 @@ function describeUnavailableCompany(orders: BookedOrder[]): NoticeText {
     ],
     en: [
       'Corporate account unavailable',
-      `Another payment is needed for ${isSingle ? 'order' : 'orders'} ${numbers}`,
+      `Another payment is needed for ${isSingle ? 'order No.' : 'orders Nos.'} ${numbers}`,
     ],
   };
 }

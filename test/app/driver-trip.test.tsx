@@ -104,7 +104,7 @@ test('without Yandex Maps, the route opens in the system’s navigator', async (
     .mockResolvedValue(true)
     .mockRejectedValueOnce(new Error('No app'));
   await renderDriverTrip(buildDriverTrip({ state: 'on_trip' }));
-  fireEvent.press(screen.getByText('Open in navigator'));
+  fireEvent.press(screen.getByText('Open in sat nav'));
 
   const expectedUrl = Platform.select({
     ios: 'maps://?daddr=55.9815,37.4139&dirflg=d',

@@ -27,6 +27,13 @@ test('both languages have the same keys and placeholders', () => {
   expect(getPlaceholdersByKey(en)).toEqual(getPlaceholdersByKey(ru));
 });
 
+test.each([
+  ['American spelling', /favorite|color|center|meter|ized|canceled/i],
+  ['an order or route number without "No."', /(order|route)\s#?\{\{\w*number/i],
+])('no English text has %s', (_description, pattern) => {
+  expect(listEntries(en).filter(([, text]) => pattern.test(text))).toEqual([]);
+});
+
 describe.each([
   ['ru', ru],
   ['en', en],

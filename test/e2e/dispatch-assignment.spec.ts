@@ -98,10 +98,10 @@ test('a wish that the assigned car cannot meet is called out until the dispatche
   const { passenger, dispatcher, order } = await createRide(server);
   const page = await openApp(dispatcher, getOrderPath(order));
   await putWishes(passenger, order.id, [CHILD_SEAT]);
-  await expect(getQueueRow(page, order)).toContainText('Car does not fit');
+  await expect(getQueueRow(page, order)).toContainText('Car is unsuitable');
 
   await getButton(page, 'Keep this car').click();
-  await expect(page.getByRole('dialog')).toContainText('Lacks group 1 seats');
+  await expect(page.getByRole('dialog')).toContainText('Lacks category 1 seats');
   await getButton(page.getByRole('dialog'), 'Keep this car').click();
 
   await expect(getQueueRow(page, order)).toContainText('Assigned');

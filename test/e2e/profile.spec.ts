@@ -63,7 +63,7 @@ test('a favorite is renamed and deleted', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'Delete “Studio”' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(page.getByText('No favorite places yet')).toBeVisible();
+  await expect(page.getByText('No favourite places yet')).toBeVisible();
 });
 
 test('deleting the account signs out and leaves nothing on the device', async ({ openApp, server }) => {

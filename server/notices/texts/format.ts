@@ -32,7 +32,7 @@ export function formatOrder(
   order: { number: number; scheduledAt?: string | null },
   language: Language,
 ): string {
-  const name = language === 'ru' ? `Заказ № ${order.number}` : `Order ${order.number}`;
+  const name = language === 'ru' ? `Заказ № ${order.number}` : `Order No. ${order.number}`;
   if (!order.scheduledAt) return name;
   const dateAndTime = `${formatDate(order.scheduledAt, language)}, ${getMoscowTime(order.scheduledAt)}`;
   return `${name} ${language === 'ru' ? 'на' : 'for'} ${dateAndTime}`;

@@ -22,7 +22,7 @@ const CORRECTION_REASONS: Record<NonNullable<OrderEventDetails['correctionReason
   toll: { ru: 'Платная дорога', en: 'Toll road' },
   parking: { ru: 'Парковка', en: 'Parking' },
   discount: { ru: 'Скидка', en: 'Discount' },
-  other: { ru: 'Корректировка', en: 'Correction' },
+  other: { ru: 'Корректировка', en: 'Adjustment' },
 };
 
 export function describePhoneOrder(order: OrderRecord, trackingUrl: string | null): NoticeText {
@@ -36,15 +36,15 @@ export function describePhoneOrder(order: OrderRecord, trackingUrl: string | nul
 export function describeApproval(order: OrderRecord): NoticeText {
   return {
     ru: ['Заказ подтверждён', `${formatOrder(order, 'ru')}. Диспетчер подбирает водителя.`],
-    en: ['Order confirmed', `${formatOrder(order, 'en')}. Dispatch is choosing a driver.`],
+    en: ['Order confirmed', `${formatOrder(order, 'en')}. The dispatcher is choosing a driver.`],
   };
 }
 
 export function describeApprovedPrice(order: OrderRecord): NoticeText {
   const total = formatMoney(order.total);
   return {
-    ru: ['Стоимость подтверждена', `${formatOrder(order, 'ru')} стоит ${total}. Отменить можно бесплатно.`],
-    en: ['Price confirmed', `${formatOrder(order, 'en')} costs ${total}. You can cancel for free.`],
+    ru: ['Цена согласована', `${formatOrder(order, 'ru')} стоит ${total}. Отменить можно бесплатно.`],
+    en: ['Price approved', `${formatOrder(order, 'en')} costs ${total}. You can cancel for free.`],
   };
 }
 
@@ -61,7 +61,7 @@ export function describeWishEdit(order: OrderRecord): NoticeText {
   const total = formatMoney(order.total);
   return {
     ru: ['Диспетчер изменил пожелания', `${formatOrder(order, 'ru')}. Стоимость: ${total}.`],
-    en: ['Dispatch changed your wishes', `${formatOrder(order, 'en')}. Price: ${total}.`],
+    en: ['The dispatcher changed your wishes', `${formatOrder(order, 'en')}. Price: ${total}.`],
   };
 }
 

@@ -106,7 +106,7 @@ export function describeMissingHandover(supportPhone: string): NoticeText {
   return {
     ru: [
       'Передача ребёнка не подтверждена',
-      `Поездка закрыта, но водитель не отметил, кто встретил ребёнка. Позвоните диспетчеру: ${supportPhone}.`,
+      `Поездка завершена, но водитель не отметил, кто встретил ребёнка. Позвоните диспетчеру: ${supportPhone}.`,
     ],
     en: [
       'Handover not confirmed',

@@ -22,7 +22,9 @@ const FAILURE_REASONS: Record<RideFailureReason, Record<Language, string>> = {
 };
 
 function formatRoute({ number, time }: RouteFacts, language: Language): string {
-  return language === 'ru' ? `Маршрут № ${number}, подача в ${time}` : `Route ${number}, pickup at ${time}`;
+  return language === 'ru'
+    ? `Маршрут № ${number}, подача в ${time}`
+    : `Route No. ${number}, pickup at ${time}`;
 }
 
 export function describeRouteActivation(route: RouteFacts): NoticeText {
@@ -64,7 +66,7 @@ export function describeRouteDriverChange(route: RouteFacts): NoticeText {
     ],
     en: [
       'Route driver replaced',
-      joinSentences(formatRoute(route, 'en'), car || 'Dispatch is choosing a substitute'),
+      joinSentences(formatRoute(route, 'en'), car || 'The dispatcher is choosing a substitute'),
     ],
   };
 }
@@ -79,11 +81,11 @@ export function describeRouteAssignment(route: RouteFacts): NoticeText {
 export function describeRideFailure(route: RouteFacts, date: string, reason: RideFailureReason): NoticeText {
   return {
     ru: [
-      `Поездка на ${formatDate(date, 'ru')} не создана`,
+      `Поездка на ${formatDate(date, 'ru')} не заказана`,
       joinSentences(formatRoute(route, 'ru'), FAILURE_REASONS[reason].ru),
     ],
     en: [
-      `The ride on ${formatDate(date, 'en')} was not booked`,
+      `The ride on ${formatDate(date, 'en')} was not ordered`,
       joinSentences(formatRoute(route, 'en'), FAILURE_REASONS[reason].en),
     ],
   };

@@ -48,7 +48,7 @@ export const DISPATCH_TEXTS = {
     en: ['Nobody came to meet a child', 'Contact the parent now'],
   },
   handover_missing: {
-    ru: ['Передача ребёнка не подтверждена', 'Поездка закрыта. Выясните, кто встретил ребёнка'],
+    ru: ['Передача ребёнка не подтверждена', 'Поездка завершена. Выясните, кто встретил ребёнка'],
     en: ['Handover not confirmed', 'The trip is closed. Find out who met the child'],
   },
 } satisfies Partial<Record<NoticeKind, NoticeText>>;

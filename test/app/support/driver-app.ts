@@ -21,7 +21,7 @@ export async function renderDriverTrip(initialTrip: DriverTrip, { isOnShift = fa
       'POST /trips/:id/handover': ({ body }) => updateTrip({ handover: body as Handover }),
     },
   });
-  await screen.findByText('Order #1042');
+  await screen.findByText('Order No. 1042');
 
   return {
     ...app,
