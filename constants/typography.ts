@@ -17,3 +17,5 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 2;
+/** Large styles grow less, as the system's own do, so that a long word or a fare still fits one line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.6 };

@@ -29,12 +29,17 @@ export function AddressField({ target, place, onPress, onChange, label, error }:
   const fieldName = label ?? t(`map.field.${target}`);
   const title = place?.label ?? t(`map.prompt.${target}`);
   const subtitle = place && getPlaceSubtitle(place, t);
+  const isPreorderOnly = place?.inServiceArea === false;
   const canEditEntrance = place && onChange && place.kind !== 'terminal';
 
   return (
     <Row gap="xxs">
       <Touchable
         aria-label={place ? `${fieldName}: ${title}` : title}
+        // The label replaces the texts inside for a screen reader.
+        accessibilityHint={[subtitle, isPreorderOnly && t('map.preorderOnly'), error]
+          .filter(Boolean)
+          .join('. ')}
         onPress={onPress}
         style={styles.field}
         testID={`${target}-field`}
@@ -49,7 +54,7 @@ export function AddressField({ target, place, onPress, onChange, label, error }:
               {subtitle}
             </Text>
           ) : null}
-          {place?.inServiceArea === false && (
+          {isPreorderOnly && (
             <Text variant="caption" color={colors.amber}>
               {t('map.preorderOnly')}
             </Text>

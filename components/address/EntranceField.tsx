@@ -1,9 +1,12 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import { Field } from '@/components/core/Field';
 import { MAX_ENTRANCE_LENGTH } from '@/domain/place-limits';
 
-type EntranceFieldProps = Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'autoFocus'>;
+type EntranceFieldProps = Pick<
+  ComponentProps<typeof Field>,
+  'value' | 'onChangeText' | 'onSubmitEditing' | 'ref'
+>;
 
 export function EntranceField(props: EntranceFieldProps) {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/core/Button';
 import { Sheet } from '@/components/core/Sheet';
+import { useModalFocus } from '@/components/core/use-modal-focus';
 import type { Place } from '@/domain/contracts/place';
 import { EntranceField } from './EntranceField';
 
@@ -13,6 +14,7 @@ interface EntranceSheetProps {
 
 export function EntranceSheet({ place, onSave, onClose }: EntranceSheetProps) {
   const { t } = useTranslation();
+  const inputRef = useModalFocus();
   const [entrance, setEntrance] = useState(place.entrance ?? '');
 
   function saveEntrance() {
@@ -28,7 +30,12 @@ export function EntranceSheet({ place, onSave, onClose }: EntranceSheetProps) {
       onClose={onClose}
       footer={<Button label={t('kit.done')} onPress={saveEntrance} />}
     >
-      <EntranceField autoFocus value={entrance} onChangeText={setEntrance} onSubmitEditing={saveEntrance} />
+      <EntranceField
+        ref={inputRef}
+        value={entrance}
+        onChangeText={setEntrance}
+        onSubmitEditing={saveEntrance}
+      />
     </Sheet>
   );
 }

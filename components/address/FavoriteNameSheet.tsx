@@ -4,12 +4,10 @@ import { Chip } from '@/components/core/Chip';
 import { Field } from '@/components/core/Field';
 import { FormSheet } from '@/components/core/FormSheet';
 import { Row } from '@/components/core/Stack';
-import { favoriteEndpoints } from '@/domain/contracts/favorites';
-import { useFormSubmit } from '@/hooks/use-form-submit';
-import { useModalFocus } from './use-modal-focus';
+import { useModalFocus } from '@/components/core/use-modal-focus';
+import { useServerValidatedSubmit } from '@/hooks/use-form-submit';
 
 const SUGGESTED_NAME_KEYS = ['home', 'office', 'school'] as const;
-const nameSchema = favoriteEndpoints['PATCH /places/:id'].body;
 
 interface FavoriteNameFormProps {
   title: string;
@@ -32,7 +30,7 @@ function FavoriteNameForm({
   const { t } = useTranslation();
   const [label, setLabel] = useState(initialLabel);
   const inputRef = useModalFocus();
-  const form = useFormSubmit(nameSchema, { label }, (values) => onSubmit(values.label).then(onClose));
+  const form = useServerValidatedSubmit({ label }, () => onSubmit(label.trim()).then(onClose));
 
   return (
     <FormSheet form={form} title={title} subtitle={address} submitLabel={t('kit.save')} onClose={onClose}>

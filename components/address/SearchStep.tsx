@@ -11,6 +11,7 @@ import { Screen } from '@/components/core/Screen';
 import { SkeletonList } from '@/components/core/Skeleton';
 import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { useModalFocus } from '@/components/core/use-modal-focus';
 import { colors, layout, space } from '@/constants/theme';
 import type { Place } from '@/domain/contracts/place';
 import type { PlaceSuggestion } from '@/domain/contracts/places';
@@ -18,7 +19,6 @@ import type { Coordinates } from '@/domain/geometry';
 import { MAX_ADDRESS_LENGTH } from '@/domain/place-limits';
 import { usePlaceSearch } from '@/hooks/places';
 import { PlaceRow, type PlaceSource } from './PlaceRow';
-import { useModalFocus } from './use-modal-focus';
 
 const ARROW_OFFSETS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 const NO_HIGHLIGHT = -1;

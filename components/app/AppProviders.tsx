@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useState, type ReactNode } from 'react';
+import { KeyboardProvider } from '@/components/core/keyboard-avoidance';
 import { fontAssets } from '@/constants/fonts';
 import { useRestoredState } from '@/hooks/use-restored-state';
 import { createQueryClient } from '@/lib/query-cache';
@@ -15,7 +16,10 @@ export function AppProviders({ services, children }: { services: Services; child
 
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        {/* Preloading flashes the keyboard over the first screen on iOS. */}
+        <KeyboardProvider preload={false}>{children}</KeyboardProvider>
+      </QueryClientProvider>
     </ServicesContext>
   );
 }

@@ -52,6 +52,7 @@ export function PickupTimePicker({ value, onChange, error, preorderOnly }: Picku
             onChange={(date) => setMoscowDateTime(date, getMoscowTime(value))}
           />
           <TimePicker
+            hideLabel
             label={t('booking.time.time')}
             value={getMoscowTime(value)}
             onChange={(time) => setMoscowDateTime(getMoscowDate(value), time)}

@@ -58,6 +58,8 @@ export function MessageList({ messages, hasEarlier, isLoadingEarlier, onLoadEarl
       messages={messages}
       messagesContainerRef={listRef as GiftedChatProps['messagesContainerRef']}
       colorScheme="dark"
+      // A phone has one provider, at the root.
+      disableKeyboardProvider={Platform.OS !== 'web'}
       keyboardAvoidingViewProps={KEYBOARD_PROPS}
       renderMessage={renderMessage}
       // The library splits days in the phone's time zone. MessageBubble draws Moscow days instead.

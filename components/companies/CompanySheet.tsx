@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/core/Field';
 import { FormSheet } from '@/components/core/FormSheet';
+import { useModalFocus } from '@/components/core/use-modal-focus';
 import { newCompanySchema, type Company, type NewCompany } from '@/domain/contracts/companies';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { showToast } from '@/store/toast';
@@ -15,6 +16,7 @@ interface CompanySheetProps {
 
 export function CompanySheet({ company, onSave, onClose }: CompanySheetProps) {
   const { t } = useTranslation();
+  const inputRef = useModalFocus();
   const savedName = company?.name ?? '';
   const savedLimitText = String(company?.monthlyLimit ?? '');
   const [name, setName] = useState(savedName);
@@ -38,7 +40,7 @@ export function CompanySheet({ company, onSave, onClose }: CompanySheetProps) {
       onClose={onClose}
     >
       <Field
-        autoFocus={!company}
+        ref={company ? undefined : inputRef}
         label={t('companies.form.name')}
         value={name}
         error={form.getFieldError('name')}

@@ -10,6 +10,7 @@ export function SpendBar({ spend, limit }: { spend: number; limit: number }) {
   const percent = Math.round(share * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('companies.limit.used')}
       aria-valuemin={0}

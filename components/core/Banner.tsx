@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { TONE_ICONS } from './tone-icons';
+import { useLiveAnnouncement } from './use-live-announcement';
 
 interface BannerProps {
   message: string;
@@ -29,6 +30,7 @@ export function Banner({
   testID,
 }: BannerProps) {
   const { ink, fill, line } = tones[tone];
+  useLiveAnnouncement(title ? `${title}. ${message}` : message, { isAlert: tone === 'danger' });
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

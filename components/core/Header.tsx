@@ -6,13 +6,14 @@ import { colors, layout, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useHardwareBack } from './use-hardware-back';
 
 interface HeaderProps {
   title: string;
   subtitle?: string;
   /** Shows a back button. The route is used when there is no history, as after a deep link. */
   backTo?: Href;
-  /** Shows a back button with a custom action. */
+  /** Shows a back button with a custom action, which Android's back button also runs. */
   onBack?: () => void;
   actions?: ReactNode;
 }
@@ -25,6 +26,7 @@ export function navigateBack(fallback: Href): void {
 export function Header({ title, subtitle, backTo, onBack, actions }: HeaderProps) {
   const { t } = useTranslation();
   const handleBack = onBack ?? (backTo ? () => navigateBack(backTo) : undefined);
+  useHardwareBack(onBack);
   return (
     <Row style={styles.header}>
       {handleBack && <IconButton icon="chevron-back" label={t('kit.back')} onPress={handleBack} />}

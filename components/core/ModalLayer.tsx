@@ -3,23 +3,28 @@ import { Modal, Platform } from 'react-native';
 import { useToastStore } from '@/store/toast';
 import { EnterKeyContext } from './Form';
 import { ToastHost } from './ToastHost';
+import { WindowOverlay } from './WindowOverlay';
 
 interface ModalLayerProps {
   label: string;
-  /** Called on Escape and on Android's back button. */
+  /** Called on Escape, on Android's back button and on VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/**
- * A transparent full-window modal that is open while mounted.
- *
- * iOS presents one modal per view controller, so a layer that opens above another must be rendered
- * inside it. The native transition is off because iOS drops a modal presented while another is closing.
- */
+/** A transparent full-window modal that is open while mounted. Render one that holds a list outside any scroll. */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
   const layerId = useId();
   const isCovered = useToastStore(({ hostIds }) => hostIds.slice(0, -1).includes(layerId));
+  const content = (
+    <>
+      {/* Enter in a modal's field must not submit the form underneath. */}
+      <EnterKeyContext value={undefined}>{children}</EnterKeyContext>
+      <ToastHost hostId={layerId} />
+    </>
+  );
+
+  if (Platform.OS === 'ios') return <WindowOverlay onClose={onClose}>{content}</WindowOverlay>;
   return (
     <Modal
       transparent
@@ -31,9 +36,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
-      {/* Enter in a modal's field must not submit the form underneath. */}
-      <EnterKeyContext value={undefined}>{children}</EnterKeyContext>
-      <ToastHost hostId={layerId} />
+      {content}
     </Modal>
   );
 }

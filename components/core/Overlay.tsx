@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, shadows, space } from '@/constants/theme';
 import { FadeIn } from './FadeIn';
+import { KeyboardAvoidingView } from './keyboard-avoidance';
 import { ModalLayer } from './ModalLayer';
 
 interface OverlayProps {

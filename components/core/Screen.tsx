@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/theme';
 import { Glow } from './Glow';
+import { KeyboardAvoidingView } from './keyboard-avoidance';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 
 interface ScreenProps extends ScreenBodyProps {

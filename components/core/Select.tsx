@@ -59,7 +59,8 @@ export function Select<Value extends string | number>({
   const pickerOptions = selected ? options : [{ value: '', label: valueText }, ...options];
   const picker = (
     <Picker
-      aria-label={label}
+      // The native pickers do not map `aria-label`.
+      {...(Platform.OS === 'web' ? { 'aria-label': label } : { accessibilityLabel: label })}
       prompt={label}
       enabled={!disabled}
       selectedValue={String(selected?.value ?? '')}
@@ -128,7 +129,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a fully transparent view.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     fontSize: 16,
     color: colors.ink,
     backgroundColor: colors.sheet,

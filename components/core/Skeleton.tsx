@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, type DimensionValue } from 'react-native';
+import { ActivityIndicator, Animated, StyleSheet, type DimensionValue } from 'react-native';
 import { colors, durations, radii } from '@/constants/theme';
 import { Column } from './Stack';
 import { HAS_NATIVE_DRIVER } from './use-entrance';
@@ -37,10 +37,12 @@ export function SkeletonList({ count = 3, height = 88 }: { count?: number; heigh
       {Array.from({ length: count }, (_, index) => (
         <Skeleton key={index} height={height} radius={radii.lg} />
       ))}
+      <ActivityIndicator aria-hidden color={colors.link} style={[styles.spinner, { height }]} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   block: { backgroundColor: colors.control },
+  spinner: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -6,6 +6,7 @@ import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useLiveAnnouncement } from './use-live-announcement';
 
 interface StepperProps {
   label: string;
@@ -20,6 +21,7 @@ interface StepperProps {
 /** A labeled row with minus and plus buttons. */
 export function Stepper({ label, description, value, min, max, onChange, error }: StepperProps) {
   const { t } = useTranslation();
+  useLiveAnnouncement(String(value));
 
   function changeValue(step: number) {
     playSelectionHaptic();

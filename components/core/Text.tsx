@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { colors } from '@/constants/theme';
-import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/constants/typography';
+import { MAX_FONT_SCALE, MAX_FONT_SCALES, textStyles, type TextVariant } from '@/constants/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +14,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = colors.ink, align, tabular, style, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[textStyles[variant], { color, textAlign: align }, tabular && styles.tabular, style]}
     />

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { colors, space } from '@/constants/theme';
 import { FieldError } from './FieldError';
 import { Select } from './Select';
 import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 const MINUTE_STEP = 5;
 
@@ -17,19 +19,25 @@ const HOUR_OPTIONS = createOptions(24, 1);
 const MINUTE_OPTIONS = createOptions(60 / MINUTE_STEP, MINUTE_STEP);
 
 interface TimePickerProps {
-  /** The accessible name of the pair of selects. */
   label: string;
+  /** Keeps `label` as the accessible name only. */
+  hideLabel?: boolean;
   /** A 24-hour time as `HH:mm`. */
   value: string;
   onChange: (time: string) => void;
   error?: string | null;
 }
 
-export function TimePicker({ label, value, onChange, error }: TimePickerProps) {
+export function TimePicker({ label, hideLabel, value, onChange, error }: TimePickerProps) {
   const { t } = useTranslation();
   const [hour = '00', minute = '00'] = value.split(':');
   return (
     <Column role="group" aria-label={label} gap="sm">
+      {!hideLabel && (
+        <Text aria-hidden style={styles.label}>
+          {label}
+        </Text>
+      )}
       <Row gap="sm">
         <Select
           label={t('kit.hour')}
@@ -53,5 +61,6 @@ export function TimePicker({ label, value, onChange, error }: TimePickerProps) {
 }
 
 const styles = StyleSheet.create({
+  label: { paddingHorizontal: space.xs },
   select: { flex: 1 },
 });

@@ -10,9 +10,10 @@ import { TONE_ICONS } from './tone-icons';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4500;
+const ROOT_HOST_ID = 'root';
 
 /** Draws the toast from `showToast`. The root layout mounts one, and each modal mounts its own. */
-export function ToastHost({ hostId = 'root' }: { hostId?: string }) {
+export function ToastHost({ hostId = ROOT_HOST_ID }: { hostId?: string }) {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
@@ -31,7 +32,8 @@ export function ToastHost({ hostId = 'root' }: { hostId?: string }) {
       distance={-space.lg}
       style={[styles.host, { top: insets.top + space.md }]}
     >
-      <ToastCard {...toast} />
+      {/* A press navigates, which from a modal would open the screen underneath it. */}
+      <ToastCard {...toast} onPress={hostId === ROOT_HOST_ID ? toast.onPress : undefined} />
     </FadeIn>
   );
 }

@@ -63,8 +63,9 @@ export function MapCanvas(props: MapCanvasProps) {
       initialRegion={toRegion(bounds)}
       userInterfaceStyle="dark"
       customMapStyle={DARK_MAP_STYLE}
-      // Keeps the provider's logo and legal link clear of the panel.
-      mapPadding={{ top: 0, right: 0, bottom: coveredBottom, left: 0 }}
+      // Keeps the provider's logo and legal link clear of the panel. Android throws if this changes
+      // between the view's layout and the map's initialization.
+      mapPadding={isReady ? { top: 0, right: 0, bottom: coveredBottom, left: 0 } : undefined}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/core/Field';
 import { FormSheet } from '@/components/core/FormSheet';
+import { useModalFocus } from '@/components/core/use-modal-focus';
 import { newPaymentMethodSchema } from '@/domain/contracts/payment-methods';
 import { useAddPaymentMethod } from '@/hooks/payment-methods';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -9,6 +10,7 @@ import { showToast } from '@/store/toast';
 
 export function AddCardSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const inputRef = useModalFocus();
   const addPaymentMethod = useAddPaymentMethod();
   const [cardLast4, setCardLast4] = useState('');
   const form = useFormSubmit(newPaymentMethodSchema, { kind: 'card', cardLast4 }, async (request) => {
@@ -26,7 +28,7 @@ export function AddCardSheet({ onClose }: { onClose: () => void }) {
     >
       {/* No maxLength: it would cut a pasted card number to its first four digits. */}
       <Field
-        autoFocus
+        ref={inputRef}
         icon="card"
         label={t('profile.payment.cardDigits')}
         hint={t('profile.payment.cardHint')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/core/Field';
 import { FormSheet } from '@/components/core/FormSheet';
+import { useModalFocus } from '@/components/core/use-modal-focus';
 import { newPaymentMethodSchema } from '@/domain/contracts/payment-methods';
 import { useAddPaymentMethod } from '@/hooks/payment-methods';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -9,6 +10,7 @@ import { showToast } from '@/store/toast';
 
 export function LinkCompanySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const inputRef = useModalFocus();
   const addPaymentMethod = useAddPaymentMethod();
   const [companyCode, setCompanyCode] = useState('');
   const form = useFormSubmit(newPaymentMethodSchema, { kind: 'corporate', companyCode }, async (request) => {
@@ -25,7 +27,7 @@ export function LinkCompanySheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Field
-        autoFocus
+        ref={inputRef}
         icon="briefcase"
         label={t('profile.payment.companyCode')}
         hint={t('profile.payment.companyCodeHint')}

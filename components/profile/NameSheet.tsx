@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/core/Field';
 import { FormSheet } from '@/components/core/FormSheet';
+import { useModalFocus } from '@/components/core/use-modal-focus';
 import { profileChangesSchema } from '@/domain/contracts/profile';
 import { useUpdateProfile } from '@/hooks/session';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -9,6 +10,7 @@ import { showToast } from '@/store/toast';
 
 export function NameSheet({ initialName, onClose }: { initialName: string; onClose: () => void }) {
   const { t } = useTranslation();
+  const inputRef = useModalFocus();
   const updateProfile = useUpdateProfile();
   const [name, setName] = useState(initialName);
   const form = useFormSubmit(profileChangesSchema, { name }, async (changes) => {
@@ -26,7 +28,7 @@ export function NameSheet({ initialName, onClose }: { initialName: string; onClo
       onClose={onClose}
     >
       <Field
-        autoFocus
+        ref={inputRef}
         label={t('profile.name.label')}
         hint={t('profile.name.hint')}
         autoCapitalize="words"

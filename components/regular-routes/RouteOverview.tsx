@@ -35,6 +35,7 @@ function WeekdayStrip({ weekdays }: { weekdays: number[] }) {
             <Text
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? colors.gold : colors.inkMuted}
+              maxFontSizeMultiplier={1.2}
             >
               {t(`catalog.weekdayShort.${weekday}`)}
             </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/core/Badge';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { useLiveAnnouncement } from '@/components/core/use-live-announcement';
 import { isPositionStale } from '@/components/map/map-cars';
 import { colors, layout, radii, space, tones } from '@/constants/theme';
 import type { TrackedOrder } from '@/domain/contracts/tracking';
@@ -26,6 +27,8 @@ export function StatusHero({ order }: { order: TrackedOrder }) {
   const isStale = trip !== undefined && isTripActive(trip.state) && isPositionStale(trip, now);
   const tone = tones[STATUS_APPEARANCES[status].tone];
   const stepIndex = Math.max(0, PROGRESS_STEPS.indexOf(status));
+  const title = getStatusTitle(status, order.class, t);
+  useLiveAnnouncement(title);
 
   return (
     <LinearGradient colors={[tone.fill, colors.transparent]} style={styles.hero} testID="status-hero">
@@ -38,7 +41,7 @@ export function StatusHero({ order }: { order: TrackedOrder }) {
             color={status === 'arrived' ? tone.ink : colors.ink}
             testID="order-status"
           >
-            {getStatusTitle(status, order.class, t)}
+            {title}
           </Text>
           <Text color={colors.inkSecondary}>{message}</Text>
         </Column>

@@ -1,9 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createInProcessRealtime } from '@/dev/in-process-realtime';
 import { createLocalPushChannel } from '@/dev/local-push-channel';
 import type { Notice } from '@/domain/contracts/notices';
-import { buildOrder, buildTrip, IDS } from '@/test/fakes/fixtures';
+import { buildDriverTrip, buildOrder, buildTrip, IDS } from '@/test/fakes/fixtures';
+import { buildDispatchOrder, EMPTY_FLEET_ROUTES } from './support/console';
 import { advanceTime, renderApp } from './support/render-app';
 
 const NOTICE: Notice = {
@@ -34,6 +36,36 @@ test('with no push channel, a notice is a toast that opens its order', async () 
   fireEvent.press(await screen.findByText('Your car has arrived. Sergey, BMW 5.'));
   await advanceTime(0);
   expect(getPathname()).toBe(`/orders/${IDS.order}`);
+});
+
+test.each([
+  ['driver', '/driver', '/driver'],
+  ['dispatcher', '/dispatch/fleet', '/dispatch'],
+])('a notice returns a %s to the screens that are already open', async (role, path, expectedPath) => {
+  const { getPathname } = await renderApp(path, {
+    role,
+    routes: {
+      ...EMPTY_FLEET_ROUTES,
+      'GET /notices': { items: [NOTICE], next: null },
+      'GET /dispatch/orders/:id': buildDispatchOrder(),
+      'GET /driver/trips': [buildDriverTrip()],
+    },
+  });
+  fireEvent.press(await screen.findByLabelText('Notifications'));
+  fireEvent.press(await screen.findByText(NOTICE.title));
+
+  expect(await screen.findByText(/Order No\. 1042/)).toBeOnTheScreen();
+  expect(getPathname()).toBe(expectedPath);
+  expect(router.canDismiss()).toBe(false);
+});
+
+test('a toast over a sheet cannot open a screen underneath it', async () => {
+  const { realtime, getPathname } = await renderApp('/profile');
+  fireEvent.press(await screen.findByLabelText('Edit name'));
+  act(() => realtime.emit('notice:new', NOTICE));
+  fireEvent.press(await screen.findByText('Your car has arrived. Sergey, BMW 5.'));
+  await advanceTime(0);
+  expect(getPathname()).toBe('/profile');
 });
 
 test.each([

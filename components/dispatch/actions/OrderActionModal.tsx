@@ -3,6 +3,7 @@ import { ApproveSheet } from './ApproveSheet';
 import { AssignDriverSheet } from './AssignDriverSheet';
 import { AssignNannySheet } from './AssignNannySheet';
 import { CancelSheet } from './CancelSheet';
+import { ChatSheet } from './ChatSheet';
 import { CloseTripSheet } from './CloseTripSheet';
 import { EditPaymentSheet } from './EditPaymentSheet';
 import { EditWishesSheet } from './EditWishesSheet';
@@ -31,6 +32,7 @@ const TRIP_MODALS = {
   close: CloseTripSheet,
   correctFare: FareCorrectionSheet,
   cancel: CancelSheet,
+  chat: ChatSheet,
 };
 
 export function OrderActionModal({ action, ...props }: OrderActionProps & { action: OrderAction }) {

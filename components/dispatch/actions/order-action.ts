@@ -21,7 +21,7 @@ type TripActionKind = (typeof TRIP_ACTION_KINDS)[number];
  */
 export type OrderAction =
   | { kind: 'approve' | 'fill' | 'amend' | 'editWishes' | 'editPayment' | 'cancelOrder'; trip?: undefined }
-  | { kind: TripActionKind; trip: DispatchTrip };
+  | { kind: TripActionKind | 'chat'; trip: DispatchTrip };
 
 export interface OrderActionProps {
   order: DispatchOrder;

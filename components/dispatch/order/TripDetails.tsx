@@ -4,6 +4,7 @@ import { Badge } from '@/components/core/Badge';
 import { Banner } from '@/components/core/Banner';
 import { Button } from '@/components/core/Button';
 import { Divider } from '@/components/core/Divider';
+import { IconButton } from '@/components/core/IconButton';
 import { Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { ReceiptLines } from '@/components/trips/ReceiptLines';
@@ -18,7 +19,6 @@ import { CarPlateRow } from '../CarPlateRow';
 import { describeUnmetWishes, joinDetails } from '../order-text';
 import { ContactRow } from './ContactRow';
 import type { OrderSectionProps } from './order-section-props';
-import { TripChatButton } from './TripChatButton';
 
 export function TripDetails({ order, trip, onAction }: OrderSectionProps & { trip: DispatchTrip }) {
   const { t } = useTranslation();
@@ -35,7 +35,13 @@ export function TripDetails({ order, trip, onAction }: OrderSectionProps & { tri
           caption={t('dispatch.history.roles.driver')}
           name={driver.name}
           phone={driver.phone}
-          actions={<TripChatButton order={order} trip={trip} />}
+          actions={
+            <IconButton
+              icon="chatbubble"
+              label={t('chat.title')}
+              onPress={() => onAction({ kind: 'chat', trip })}
+            />
+          }
         />
       )}
       <CarPlateRow car={trip.car} plate={trip.plate} />

@@ -1,6 +1,6 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Keyboard } from 'react-native';
+import { useHardwareBack } from '@/components/core/use-hardware-back';
 
 function selectOrder(orderId: string | undefined): void {
   Keyboard.dismiss();
@@ -10,17 +10,6 @@ function selectOrder(orderId: string | undefined): void {
 /** The selection lives in the URL, so it survives a reload and a notice can link to it. */
 export function useOrderSelection() {
   const { order: orderId } = useLocalSearchParams<{ order?: string }>();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!orderId || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        selectOrder(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [orderId]),
-  );
-
+  useHardwareBack(orderId ? () => selectOrder(undefined) : undefined);
   return { orderId, selectOrder };
 }

@@ -58,7 +58,7 @@ export function buildQueuePage(orders: DispatchOrder[]) {
   };
 }
 
-const EMPTY_FLEET_ROUTES: FakeRoutes = {
+export const EMPTY_FLEET_ROUTES: FakeRoutes = {
   'GET /dispatch/orders': buildQueuePage([]),
   'GET /dispatch/drivers': [],
   'GET /dispatch/nannies': [],

@@ -1,5 +1,9 @@
 import { useEffect, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
+import { durations } from '@/constants/theme';
+
+/** Android shows no keyboard for an input that is focused before the modal's window is. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? durations.normal : 0;
 
 /**
  * Focuses an input once its modal is open. `autoFocus` runs earlier, so on the web the modal would
@@ -8,7 +12,7 @@ import type { TextInput } from 'react-native';
 export function useModalFocus() {
   const inputRef = useRef<TextInput>(null);
   useEffect(() => {
-    const timeoutId = setTimeout(() => inputRef.current?.focus());
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, []);
   return inputRef;
