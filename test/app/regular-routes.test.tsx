@@ -1,36 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildOrder, IDS } from '@/test/fakes/fixtures';
+import { REGULAR_ROUTE as route } from './support/regular-route';
 import { renderApp } from './support/render-app';
 
-const { originPlace, destPlace, createdAt } = buildOrder();
-const route = {
-  id: IDS.order,
-  number: 7,
-  state: 'active',
-  passenger: { name: 'Анна Смирнова', phone: '+79160000001' },
-  origin: originPlace,
-  dest: destPlace,
-  weekdays: [1, 3],
-  time: '08:00',
-  class: 'business',
-  driverId: IDS.driver,
-  driver: { name: 'Сергей Волков', phone: '+79160000002', car: 'BMW 5', plate: 'А123ВС777', rating: null },
-  nanny: null,
-  rider: null,
-  wishes: [],
-  paymentKind: 'cash',
-  estimate: 1100,
-  pause: null,
-  createdAt,
-  rides: [
-    {
-      date: '2027-01-18',
-      status: 'ordered',
-      order: { id: IDS.order, tripState: 'assigned', driverId: IDS.trip, driverName: 'Олег Зайцев' },
-    },
-  ],
-};
 const page = { items: [route], next: null, counts: { new: 0, active: 1 } };
 const routes = {
   'GET /route-requests': page,
