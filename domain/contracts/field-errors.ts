@@ -20,10 +20,12 @@ export function validateInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): ValidationResult<z.output<Schema>> {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result;
+  // Parse options slow down valid input too, so only invalid input is parsed with them.
+  const issues = schema.safeParse(input, { reportInput: true }).error?.issues ?? [];
   const fields: FieldErrors = {};
-  for (const issue of result.error.issues.slice(0, MAX_REPORTED_FIELDS)) {
+  for (const issue of issues.slice(0, MAX_REPORTED_FIELDS)) {
     fields[issue.path.join('.') || 'body'] ??= getFieldErrorCode(issue);
   }
   return { success: false, fields };
