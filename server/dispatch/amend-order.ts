@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { OrderAmendment } from '@/domain/contracts/dispatch';
+import type { Tariff } from '@/domain/contracts/tariffs';
 import { createValidationError } from '@/domain/errors';
 import { calculateEstimate } from '@/domain/fare';
 import { isSamePoint } from '@/domain/geometry';
@@ -7,6 +8,7 @@ import { getReviewReasons } from '@/domain/order-state';
 import { findScheduleError, planTripPeriod } from '@/domain/schedule';
 import { isTripOpen } from '@/domain/trip-state';
 import type { ServerContext } from '@/server/context';
+import type { RoadRouter } from '@/server/gateways/road-router';
 import { findOrder } from '@/server/orders/load-orders';
 import { assertOrderAmendable } from '@/server/orders/order-payment';
 import type { Actor, OrderRecord } from '@/server/orders/order-record';
@@ -15,22 +17,30 @@ import { requireOrderAccess, updateOrder, type OrderEdit } from '@/server/orders
 import { setApprovedPrice } from './approve-order';
 import { assertAssigneeFree, setPlannedPeriod } from './bookings';
 
-type Itinerary = Awaited<ReturnType<typeof planItinerary>>;
+type Addresses = Pick<OrderRecord, 'originPlace' | 'destPlace'>;
+type Itinerary = NonNullable<Awaited<ReturnType<typeof planItinerary>>>;
 
 function isOrderInServiceArea(order: OrderRecord): boolean {
   return order.originPlace.inServiceArea && order.destPlace.inServiceArea;
 }
 
-/** Runs before the transaction, so that a slow router holds no lock. */
-async function planItinerary(context: ServerContext, order: OrderRecord, amendment: OrderAmendment) {
+function hasSameAddresses(first: Addresses, second: Addresses): boolean {
+  return isDeepStrictEqual([first.originPlace, first.destPlace], [second.originPlace, second.destPlace]);
+}
+
+/** Returns null if `amendment` names no address. */
+async function planItinerary(
+  router: RoadRouter,
+  tariff: Tariff,
+  order: OrderRecord,
+  amendment: OrderAmendment,
+) {
+  if (!amendment.originPlace && !amendment.destPlace) return null;
   const originPlace = resolvePlace(amendment.originPlace ?? order.originPlace);
   const destPlace = resolvePlace(amendment.destPlace ?? order.destPlace);
   if (isSamePoint(originPlace, destPlace)) throw createValidationError({ destPlace: 'same_as_origin' });
-  const [tariffs, route] = await Promise.all([
-    context.tariffs.getAll(),
-    context.router.findRoute(originPlace, destPlace),
-  ]);
-  const { freeWaitingMinutes } = toBookedTariff(tariffs[order.class], originPlace);
+  const route = await router.findRoute(originPlace, destPlace);
+  const { freeWaitingMinutes } = toBookedTariff(tariff, originPlace);
   return { originPlace, destPlace, route, freeWaitingMinutes };
 }
 
@@ -39,7 +49,7 @@ function changeAddresses(
   { order, addEvent }: OrderEdit,
   { originPlace, destPlace, route, freeWaitingMinutes }: Itinerary,
 ): boolean {
-  if (isDeepStrictEqual([originPlace, destPlace], [order.originPlace, order.destPlace])) return false;
+  if (hasSameAddresses({ originPlace, destPlace }, order)) return false;
   const hasOriginMoved = !isSamePoint(originPlace, order.originPlace);
   const hasDestMoved = !isSamePoint(destPlace, order.destPlace);
   order.originPlace = originPlace;
@@ -68,7 +78,8 @@ function changeTime({ order, now, addEvent }: OrderEdit, requestedTime: string |
     if (scheduleError) throw createValidationError({ scheduledAt: scheduleError });
   }
   if (!isChanged) return false;
-  order.scheduledAt = scheduledAt;
+  // Null would date the pickup, and so the billing month, by the time of booking.
+  order.scheduledAt = scheduledAt ?? now.toISOString();
   addEvent('time_changed', { details: { scheduledAt } });
   return true;
 }
@@ -91,16 +102,19 @@ export async function amendOrder(
   orderId: string,
   amendment: OrderAmendment,
 ): Promise<OrderRecord> {
-  const itinerary =
-    amendment.originPlace || amendment.destPlace
-      ? await planItinerary(context, requireOrderAccess(await findOrder(context, orderId), actor), amendment)
-      : null;
+  // Planned before the transaction, so that a slow router holds no lock unless another amendment intervenes.
+  const snapshot = requireOrderAccess(await findOrder(context, orderId), actor);
+  const tariff = (await context.tariffs.getAll())[snapshot.class];
+  const snapshotItinerary = await planItinerary(context.router, tariff, snapshot, amendment);
 
   return updateOrder(context, orderId, actor, async (edit) => {
     const { order } = edit;
     assertOrderAmendable(order);
     const previousEstimate = order.estimate;
     const { scheduledAt = order.scheduledAt, price } = amendment;
+    const itinerary = hasSameAddresses(order, snapshot)
+      ? snapshotItinerary
+      : await planItinerary(context.router, tariff, order, amendment);
 
     const isAddressChanged = itinerary !== null && changeAddresses(edit, itinerary);
     const isTimeChanged = changeTime(edit, scheduledAt);

@@ -19,6 +19,7 @@ export async function releaseTrips(
     .select(['id', 'orderId'])
     .where(assignee.column, '=', assignee.id)
     .where('state', 'in', TRIP_STATES.filter(isBeforeBoarding))
+    .orderBy('plannedStart')
     .execute();
 
   for (const { id, orderId } of trips) {

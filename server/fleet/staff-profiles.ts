@@ -46,6 +46,7 @@ export async function createStaffProfile(
       and([
         not(exists(selectFrom('orders').select('id').where('profileId', '=', id))),
         not(exists(selectFrom('routeRequests').select('id').where('profileId', '=', id))),
+        not(exists(selectFrom('rentalRequests').select('id').where('profileId', '=', id))),
       ]),
     )
     .returning(STAFF_COLUMNS)

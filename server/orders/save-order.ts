@@ -47,6 +47,9 @@ async function saveTrip(tx: Transaction, trip: TripRecord): Promise<void> {
     if (isConstraintViolation(error, 'trips_one_active_per_driver')) {
       throw new DomainError('driver_has_active_trip', `Driver ${trip.driverId} has another active trip`);
     }
+    if (isConstraintViolation(error, 'trips_one_active_per_nanny')) {
+      throw new DomainError('nanny_busy', `Nanny ${trip.nannyId} has another active trip`);
+    }
     if (isConstraintViolation(error, 'trips_driver_overlap')) {
       throw new DomainError('driver_busy', `Driver ${trip.driverId} has an overlapping booking`);
     }

@@ -9,24 +9,32 @@ import {
   notifyRouteDriverChanged,
 } from '@/server/notices/route-notices';
 import { loadTariffs } from '@/server/tariffs/tariff-cache';
-import { assignRouteStaff, orderMissingRides, replaceRouteDriver, updateOpenRides } from './ride-orders';
+import {
+  assignRouteStaff,
+  orderMissingRides,
+  removeRouteNanny,
+  replaceRouteDriver,
+  updateOpenRides,
+} from './ride-orders';
 import { assertFreeForRoute } from './route-conflicts';
 import { assertRouteState, saveRoute, type RouteEdit, type RouteRecord } from './route-record';
 
-type RouteTerms = Pick<RouteRecord, 'driverId' | 'nannyId' | 'approvedPrice'>;
+type RouteTerms = Pick<RouteRecord, 'driverId' | 'nannyId' | 'approvedPrice' | 'approvedSurcharges'>;
+
+async function loadApprovedSurcharges({ tx, route }: RouteEdit, approvedPrice: number | null) {
+  if (approvedPrice === null) return null;
+  if (approvedPrice === route.approvedPrice) return route.approvedSurcharges;
+  return (await loadTariffs(tx))[route.class].wishSurcharges;
+}
 
 async function assertRouteTerms(
   edit: RouteEdit,
-  { driverId, nannyId, approvedPrice }: RouteTerms,
+  { driverId, nannyId, approvedPrice, approvedSurcharges }: RouteTerms,
 ): Promise<void> {
   const { tx, route } = edit;
   if (route.permanentDriver && !driverId) throw createValidationError({ driverId: 'required' });
-  if (approvedPrice !== null) {
-    assertPriceCoversSurcharges(
-      approvedPrice,
-      route.wishes,
-      (await loadTariffs(tx))[route.class].wishSurcharges,
-    );
+  if (approvedPrice !== null && approvedSurcharges !== null) {
+    assertPriceCoversSurcharges(approvedPrice, route.wishes, approvedSurcharges);
   } else if (!route.origin.inServiceArea || !route.dest.inServiceArea) {
     throw createValidationError({ price: 'required' });
   }
@@ -44,14 +52,21 @@ async function assertRouteTerms(
 export async function activateRoute(edit: RouteEdit, activation: RouteActivation): Promise<void> {
   const { context, tx, route, actor } = edit;
   assertRouteState(route, 'new', 'active');
-  const { state: previousState, driverId: previousDriverId, approvedPrice: previousPrice } = route;
+  const {
+    state: previousState,
+    driverId: previousDriverId,
+    nannyId: previousNannyId,
+    approvedPrice: previousPrice,
+  } = route;
   const {
     driverId = route.driverId,
     nannyId = route.nannyId,
     price: approvedPrice = route.approvedPrice,
   } = activation;
-  await assertRouteTerms(edit, { driverId, nannyId, approvedPrice });
-  await saveRoute(edit, { state: 'active', driverId, nannyId, approvedPrice, decidedBy: actor?.id ?? null });
+  const approvedSurcharges = await loadApprovedSurcharges(edit, approvedPrice);
+  const terms = { driverId, nannyId, approvedPrice, approvedSurcharges };
+  await assertRouteTerms(edit, terms);
+  await saveRoute(edit, { ...terms, state: 'active', decidedBy: actor?.id ?? null });
 
   if (previousState === 'new' || approvedPrice !== previousPrice)
     await notifyRouteActivated(context, tx, route.id);
@@ -61,6 +76,7 @@ export async function activateRoute(edit: RouteEdit, activation: RouteActivation
   await updateOpenRides(edit, async (orderEdit) => {
     if (previousDriverId && driverId !== previousDriverId)
       await replaceRouteDriver(orderEdit, route, previousDriverId);
+    if (previousNannyId && nannyId !== previousNannyId) removeRouteNanny(orderEdit, previousNannyId);
     await assignRouteStaff(orderEdit, route);
   });
   await orderMissingRides(edit);

@@ -5,7 +5,7 @@ import { isDatePaused, isRideInFuture, listComingRideDates } from '@/domain/regu
 import { isTripPending } from '@/domain/trip-state';
 import { findWish } from '@/domain/wishes';
 import { assignDriver, removeDriver, tryAssignment } from '@/server/dispatch/assign-driver';
-import { assignNanny } from '@/server/dispatch/assign-nanny';
+import { assignNanny, removeNanny } from '@/server/dispatch/assign-nanny';
 import type { Database } from '@/server/db/schema';
 import { notifyRouteRideFailed } from '@/server/notices/route-notices';
 import { buildOrder } from '@/server/orders/build-order';
@@ -28,7 +28,7 @@ export async function assignRouteStaff(edit: OrderEdit, route: RouteRecord): Pro
   for (const trip of edit.order.trips.filter(({ state }) => isTripPending(state))) {
     if (route.driverId && trip.driverId === null)
       await tryAssignment(assignDriver(edit, trip, { driverId: route.driverId, isRouteAssignment: true }));
-    if (route.nannyId && findWish(edit.order.wishes, 'nanny'))
+    if (route.nannyId && trip.nannyId === null && findWish(edit.order.wishes, 'nanny'))
       await tryAssignment(assignNanny(edit, trip, route.nannyId));
   }
 }
@@ -49,6 +49,13 @@ export async function replaceRouteDriver(
         isRouteAssignment: true,
       });
     else removeDriver(edit, trip);
+  }
+}
+
+/** A substitute keeps their ride. */
+export function removeRouteNanny(edit: OrderEdit, previousNannyId: string): void {
+  for (const trip of edit.order.trips) {
+    if (isTripPending(trip.state) && trip.nannyId === previousNannyId) removeNanny(edit, trip);
   }
 }
 
@@ -82,7 +89,7 @@ async function createRideOrder({ context, tx, route }: RouteEdit, date: string):
     passenger,
     createdBy: null,
     route,
-    tariff,
+    tariff: { ...tariff, wishSurcharges: route.approvedSurcharges ?? tariff.wishSurcharges },
     now: context.now(),
     regularRoute: route,
   });

@@ -64,6 +64,7 @@ type EditableColumn =
   | 'driverId'
   | 'nannyId'
   | 'approvedPrice'
+  | 'approvedSurcharges'
   | 'paymentMethodId'
   | 'pauseStartDate'
   | 'pauseEndDate'

@@ -92,6 +92,7 @@ export async function loadRouteViews(context: ServerContext, routes: RouteRecord
       routeSource,
       routePath,
       approvedPrice,
+      approvedSurcharges,
       pauseStartDate,
       pauseEndDate,
       decidedBy,

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createCompanyAccount } from './support/company-accounts';
 import { createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -36,6 +37,23 @@ describe('amending an order', () => {
     await expect(amendOrder(await createRide(server), { destPlace: PLACES.tver })).rejects.toMatchObject({
       fields: { scheduledAt: 'preorder_required' },
     });
+  });
+
+  it('bills a pre-order brought forward to now in the current month, not the month of booking', async () => {
+    const { company, employee } = await createCompanyAccount(server);
+    const order = {
+      scheduledAt: server.clock.getInstantAfter({ days: 41 }),
+      paymentMethodId: employee.corporateMethodId,
+    };
+    const ride = await createRide(server, { passenger: employee, order });
+    server.clock.advance({ days: 40 });
+
+    const { total } = await amendOrder(ride, { scheduledAt: null });
+
+    const { monthSpend } = await ride.dispatcher.api.request('GET /dispatch/companies/:id', {
+      params: { id: company.id },
+    });
+    expect(monthSpend).toBe(total);
   });
 
   it('is refused after the car has set off', async () => {

@@ -128,6 +128,17 @@ describe('naming a nanny', () => {
     ]);
   });
 
+  it("does not let a nanny's next car set off while her current trip is active", async () => {
+    const nanny = await createNanny();
+    const scheduledAt = server.clock.getInstantAfter({ hours: 3 });
+    const currentRide = await createRide(server, { state: 'en_route', order: { wishes: NANNY_WISHES } });
+    const nextRide = await createRide(server, { order: { wishes: NANNY_WISHES, scheduledAt } });
+    for (const { tripId } of [currentRide, nextRide]) await assignNanny(tripId, nanny);
+    await expect(setTripState(nextRide.driver, nextRide.tripId, 'en_route')).rejects.toMatchObject({
+      code: 'nanny_busy',
+    });
+  });
+
   it('frees the nanny when the wish is removed', async () => {
     const order = await createOrder(passenger, { wishes: NANNY_WISHES });
     await assignNanny(order.trips[0].id, await createNanny());

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getOrder } from './support/order-actions';
 import { buildOrderBody, createRide } from './support/orders';
+import { requestRental } from './support/rentals';
 import { setUpServer } from './support/set-up-server';
 import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
 
@@ -30,6 +31,12 @@ describe('drivers', () => {
 
   it("refuses a customer's phone", async () => {
     const { passenger } = await createRide(server);
+    await expect(addDriver(passenger.phone)).rejects.toMatchObject({ fields: { phone: 'phone_taken' } });
+  });
+
+  it('refuses the phone of a customer who has only a rental request', async () => {
+    const passenger = await createPassenger(server);
+    await requestRental(passenger);
     await expect(addDriver(passenger.phone)).rejects.toMatchObject({ fields: { phone: 'phone_taken' } });
   });
 

@@ -1,7 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addCalendarDays, createMoscowInstant, getIsoWeekday, getMoscowDate } from '@/domain/moscow-time';
 import { regularRidesJob } from '@/server/regular-routes/jobs';
-import { assignDriver, createEmployee, getDispatchOrder, NANNY_WISHES } from './support/order-actions';
+import {
+  assignDriver,
+  createEmployee,
+  getDispatchOrder,
+  NANNY_WISHES,
+  putWishes,
+} from './support/order-actions';
 import { createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { activateRoute, requestRoute } from './support/regular-routes';
@@ -187,4 +193,51 @@ describe('the passenger', () => {
     await runRidesJob();
     expect(await listUpcomingDates()).toEqual([]);
   });
+});
+
+describe('a route with a nanny', () => {
+  const createNanny = () =>
+    dispatcher.api.request('POST /dispatch/nannies', { body: { name: 'Вера', phone: generatePhone() } });
+  const listNannyIds = async () =>
+    (await driver.api.request('GET /driver/trips')).map((trip) => trip.nanny?.id);
+  let route;
+
+  beforeEach(async () => {
+    const nanny = await createNanny();
+    route = await activateRoute(dispatcher, await createActiveRoute({ wishes: NANNY_WISHES }), {
+      nannyId: nanny.id,
+    });
+  });
+
+  it("leaves a substitute on her ride when the route's nanny changes", async () => {
+    const [substitute, newNanny] = [await createNanny(), await createNanny()];
+    const [{ id }] = await driver.api.request('GET /driver/trips');
+    await dispatcher.api.request('POST /dispatch/trips/:id/nanny', {
+      params: { id },
+      body: { nannyId: substitute.id },
+    });
+    await activateRoute(dispatcher, route, { nannyId: newNanny.id });
+    expect(await listNannyIds()).toEqual([substitute.id, newNanny.id, newNanny.id]);
+  });
+
+  it('takes a removed nanny off the coming rides', async () => {
+    await activateRoute(dispatcher, route, { nannyId: null });
+    expect(await listNannyIds()).toEqual([undefined, undefined, undefined]);
+  });
+});
+
+it('prices a wish edit on the surcharges that the approved price of a route included', async () => {
+  await activateRoute(dispatcher, await requestRoute(passenger, { class: 'vip', wishes: NANNY_WISHES }), {
+    driverId: driver.id,
+    price: 3000,
+  });
+  await dispatcher.api.request('PUT /dispatch/tariffs/:class', {
+    params: { class: 'vip' },
+    body: { base: 1100, perKm: 65, perMin: 45, minFare: 2500, wishSurcharges: { nanny: 3500 } },
+  });
+  server.clock.advance({ days: 7 });
+  await runRidesJob();
+
+  const { id } = (await listUpcomingOrders()).at(-1);
+  expect((await putWishes(passenger, id, [])).estimate).toBe(3000 - 2000 - 300);
 });

@@ -90,6 +90,8 @@ CREATE TABLE trips (
     WHERE (nanny_id IS NOT NULL AND state NOT IN ('done', 'cancelled'))
 );
 CREATE UNIQUE INDEX trips_one_active_per_driver ON trips (driver_id) WHERE state IN ('en_route', 'arrived', 'on_trip');
+CREATE UNIQUE INDEX trips_one_active_per_nanny ON trips (nanny_id)
+  WHERE nanny_id IS NOT NULL AND state IN ('en_route', 'arrived', 'on_trip');
 CREATE INDEX trips_driver_idx ON trips (driver_id, finished_at) WHERE driver_id IS NOT NULL;
 CREATE INDEX trips_plate_idx ON trips (plate, finished_at) WHERE plate IS NOT NULL;
 

@@ -23,6 +23,8 @@ CREATE TABLE route_requests (
   route_source route_source NOT NULL,
   route_path jsonb,
   approved_price numeric(14, 2) CHECK (approved_price > 0),
+  -- The wish surcharges that approved_price includes. Later tariff changes do not affect them.
+  approved_surcharges jsonb,
   pause_start_date date,
   pause_end_date date,
   decline_reason text,

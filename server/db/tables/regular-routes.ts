@@ -2,6 +2,7 @@ import type { Generated } from 'kysely';
 import type { Place } from '@/domain/contracts/place';
 import type { Contact } from '@/domain/contracts/primitives';
 import type { RideFailureReason, RouteRequest } from '@/domain/contracts/regular-routes';
+import type { WishSurcharges } from '@/domain/contracts/tariffs';
 import type { WishRequest } from '@/domain/contracts/wish';
 import type { RouteRequestState, RouteSource } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geometry';
@@ -32,6 +33,7 @@ export interface RegularRouteTables {
     routeSource: RouteSource;
     routePath: NullableJson<Coordinates[]>;
     approvedPrice: number | null;
+    approvedSurcharges: WishSurcharges | null;
     pauseStartDate: string | null;
     pauseEndDate: string | null;
     declineReason: string | null;
