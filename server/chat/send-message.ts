@@ -5,11 +5,29 @@ import type { SessionUser } from '@/server/sessions/session-store';
 import { selectMessages } from './list-messages';
 import { loadThread } from './thread-access';
 
-/** Returns undefined if the sender already has a message with this `clientId`. */
-async function insertMessage(context: ServerContext, sender: SessionUser, request: MessageRequest) {
+/** Returns undefined if the sender already has a message with this `clientId`, or the booker is deleted. */
+async function insertMessage(
+  context: ServerContext,
+  sender: SessionUser,
+  { tripId, clientId, body }: MessageRequest,
+  bookerId: string | null,
+) {
   const row = await context.db
     .insertInto('messages')
-    .values({ ...request, senderId: sender.id, sentAt: context.now() })
+    .columns(['tripId', 'clientId', 'body', 'senderId', 'sentAt'])
+    .expression(({ selectFrom, val }) =>
+      selectFrom('profiles')
+        .select([
+          val(tripId).as('tripId'),
+          val(clientId).as('clientId'),
+          val(body).as('body'),
+          val(sender.id).as('senderId'),
+          val(context.now()).as('sentAt'),
+        ])
+        .where('id', '=', bookerId)
+        // Waits for an account deletion in progress, which would otherwise leave this message behind.
+        .forKeyShare(),
+    )
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -22,8 +40,8 @@ export async function sendMessage(
   sender: SessionUser,
   request: MessageRequest,
 ): Promise<Message> {
-  const { chat, audience } = await loadThread(context, sender, request.tripId);
-  const message = chat.isOpen ? await insertMessage(context, sender, request) : undefined;
+  const { chat, audience, bookerId } = await loadThread(context, sender, request.tripId);
+  const message = chat.isOpen ? await insertMessage(context, sender, request, bookerId) : undefined;
   if (message) {
     context.realtime.publishEvent(audience, 'message:new', message);
     return message;

@@ -24,5 +24,5 @@ export async function loadThread(context: ServerContext, user: SessionUser, trip
   if (user.role !== 'dispatcher' && !profileIds.includes(user.id)) throw createNotFoundError('Trip');
 
   const audience: Audience = { profileIds, dispatchers: true };
-  return { chat: { ...details, isOpen }, audience };
+  return { chat: { ...details, isOpen }, audience, bookerId: profileId };
 }

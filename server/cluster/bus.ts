@@ -19,7 +19,7 @@ export interface ClusterBus {
   subscribe<Message>(topic: Topic<Message>, listener: (message: Message, isLocal: boolean) => void): void;
   /** While false, messages from other servers are being missed, so caches must be bypassed. */
   isConnected(): boolean;
-  /** Called with false on disconnect, and with true when this or another server has reconnected. */
+  /** Called with false on disconnect, and with true when any server has reconnected or another has crashed. */
   onConnectionChange(listener: (isConnected: boolean) => void): void;
   close(): Promise<void>;
 }
@@ -71,6 +71,8 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
       if (text === null) return;
       for (const [topic, message] of JSON.parse(text) as Envelope[]) deliver(topic, message, false);
     },
+    // The peer may have committed changes whose messages it never sent.
+    onPeerLost: () => deliver(CONNECTION_TOPIC, true, true),
     onConnectionChange(isConnected) {
       if (isConnected) {
         // The other servers missed this server's messages too.

@@ -1,9 +1,10 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { ANNOUNCE_SHUTDOWN_SQL, trackPeers } from './peers';
 
 const CHANNEL_NAME = 'kareta_cluster';
 const RECONNECT_DELAY_MS = 500;
-const HEARTBEAT_INTERVAL_MS = 5000;
+const HEARTBEAT_INTERVAL_MS = 2000;
 const TIMEOUT_MS = 10_000;
 
 interface NotifyChannelOptions {
@@ -11,12 +12,15 @@ interface NotifyChannelOptions {
   logger: Logger;
   onPayload(payload: string): void;
   onConnectionChange(isConnected: boolean): void;
+  /** Another server has crashed or lost its connection. */
+  onPeerLost(): void;
 }
 
 /** A dedicated LISTEN connection that reconnects. Rejects if the first connection fails. */
 export async function openNotifyChannel(options: NotifyChannelOptions) {
-  const { databaseUrl, logger, onPayload, onConnectionChange } = options;
+  const { databaseUrl, logger, onPayload, onConnectionChange, onPeerLost } = options;
   let activeClient: pg.Client | null = null;
+  let detectLostPeer: () => Promise<boolean>;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let pendingReconnect = Promise.resolve();
   let isClosed = false;
@@ -38,10 +42,13 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
       query_timeout: TIMEOUT_MS,
     });
     client.on('error', (error) => handleConnectionLoss(client, error));
-    client.on('notification', ({ payload = '' }) => onPayload(payload));
+    client.on('notification', ({ channel, payload = '' }) => {
+      if (channel === CHANNEL_NAME) onPayload(payload);
+    });
     try {
       await client.connect();
       await client.query(`LISTEN ${CHANNEL_NAME}`);
+      detectLostPeer = await trackPeers(client);
     } catch (error) {
       void client.end();
       throw error;
@@ -62,28 +69,35 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
   let lastQuery = Promise.resolve();
 
   /** Runs statements one at a time, in call order. A failure counts as a lost connection. */
-  function enqueueQuery(text: string, values?: unknown[]): Promise<void> {
+  function enqueueQuery(runQuery: (client: pg.Client) => Promise<unknown>): Promise<void> {
     lastQuery = lastQuery.then(async () => {
       const client = activeClient;
-      await client?.query(text, values).catch((error) => handleConnectionLoss(client, error));
+      if (client) await runQuery(client).catch((error) => handleConnectionLoss(client, error));
     });
     return lastQuery;
   }
 
+  /** Also detects that this connection died without a TCP reset, which looks the same as a quiet channel. */
+  async function checkPeers(): Promise<void> {
+    if (await detectLostPeer()) onPeerLost();
+  }
+
   await connect();
-  // A connection that died without a TCP reset looks the same as a quiet channel.
-  const heartbeatTimer = setInterval(() => void enqueueQuery('SELECT 1'), HEARTBEAT_INTERVAL_MS);
+  const heartbeatTimer = setInterval(() => void enqueueQuery(checkPeers), HEARTBEAT_INTERVAL_MS);
 
   return {
     isConnected: () => activeClient !== null,
     /** Sends `payloads` in one transaction. They are dropped while the channel is disconnected. */
     notify: (payloads: string[]) =>
-      enqueueQuery(`SELECT pg_notify('${CHANNEL_NAME}', unnest($1::text[]))`, [payloads]),
+      enqueueQuery((client) =>
+        client.query(`SELECT pg_notify('${CHANNEL_NAME}', unnest($1::text[]))`, [payloads]),
+      ),
     async close(): Promise<void> {
       isClosed = true;
       clearInterval(heartbeatTimer);
       clearTimeout(reconnectTimer);
-      await Promise.all([pendingReconnect, lastQuery]);
+      await pendingReconnect;
+      await enqueueQuery((client) => client.query(ANNOUNCE_SHUTDOWN_SQL));
       const client = activeClient;
       activeClient = null;
       await client?.end();

@@ -8,6 +8,8 @@ export interface Job<Payload = unknown> {
   /** Letters, digits, `_` and `-`. */
   name: string;
   maxAttempts?: number;
+  /** Runs after every other due job, so that a backlog at a slow gateway delays nothing else. */
+  isLowPriority?: boolean;
   /** Five crontab fields, in UTC. One server runs each occurrence. */
   cron?: string;
   run(context: ServerContext, payload: Payload): Promise<unknown>;
@@ -28,7 +30,14 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   await client.query({
     name: 'enqueue-job',
-    text: 'SELECT 1 FROM graphile_worker.add_job($1, $2::json, run_at => $3, max_attempts => $4, job_key => $5)',
-    values: [job.name, JSON.stringify(payload ?? {}), runAt, job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS, jobKey],
+    text: 'SELECT 1 FROM graphile_worker.add_job($1, $2::json, run_at => $3, max_attempts => $4, job_key => $5, priority => $6)',
+    values: [
+      job.name,
+      JSON.stringify(payload ?? {}),
+      runAt,
+      job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS,
+      jobKey,
+      job.isLowPriority ? 1 : 0,
+    ],
   });
 }

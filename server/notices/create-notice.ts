@@ -39,6 +39,19 @@ function deliverNotice(context: ServerContext, profileId: string, pushToken: str
     .catch((error) => context.logger.warn({ err: error, noticeId: notice.id }, 'Push delivery failed'));
 }
 
+const routeSmsKeysByTransaction = new WeakMap<Transaction, Set<string>>();
+
+/** One change to a regular route affects a week of rides. Only the first of them gets an SMS. */
+async function enqueueNoticeSms(tx: Transaction, profileId: string, notice: Notice): Promise<void> {
+  if (notice.routeRequestId) {
+    const key = `${notice.kind}-${notice.routeRequestId}-${profileId}`;
+    const enqueuedKeys = routeSmsKeysByTransaction.get(tx) ?? new Set();
+    if (enqueuedKeys.has(key)) return;
+    routeSmsKeysByTransaction.set(tx, enqueuedKeys.add(key));
+  }
+  await enqueueJob(tx, noticeSmsJob, { profileId, noticeId: notice.id });
+}
+
 /** Stores a notice in the recipient's language. It is delivered only if `tx` commits. */
 export async function createNotice(
   context: ServerContext,
@@ -57,9 +70,6 @@ export async function createNotice(
     if (!notice) continue;
 
     tx.afterCommit(() => deliverNotice(context, profileId, pushToken, notice));
-    if (!hasSms) continue;
-    // A change to a regular route changes a week of rides. The shared key leaves one SMS for all of them.
-    const jobKey = draft.routeRequestId ? `${draft.kind}-${draft.routeRequestId}-${profileId}` : undefined;
-    await enqueueJob(tx, noticeSmsJob, { profileId, noticeId: notice.id }, { jobKey });
+    if (hasSms) await enqueueNoticeSms(tx, profileId, notice);
   }
 }

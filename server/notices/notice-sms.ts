@@ -37,6 +37,7 @@ function findNotice({ db }: Executor, { profileId, noticeId }: NoticeSmsPayload)
 export const noticeSmsJob: Job<NoticeSmsPayload> = {
   name: 'send-notice-sms',
   maxAttempts: MAX_SMS_ATTEMPTS,
+  isLowPriority: true,
   async run(context, payload) {
     const notice = await findNotice(context, payload);
     if (!notice) return;

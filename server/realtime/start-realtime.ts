@@ -64,6 +64,8 @@ export async function startRealtime(
 
   io.on('connection', (socket: UserSocket) => {
     sockets.add(socket);
+    // A revocation during the handshake found no socket to disconnect.
+    void reauthenticateSockets(context, [socket]);
     presence.recordConnection(socket, true);
     socket.onAny((name, ...args) => void handleClientEvent(socket, name, args));
     socket.on('disconnect', () => {

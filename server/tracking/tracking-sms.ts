@@ -66,6 +66,7 @@ async function isWithinLimits(tx: Transaction, bookerId: string, phone: string, 
 export const trackingSmsJob: Job<{ tripId: string; driverId: string | null }> = {
   name: 'send-tracking-sms',
   maxAttempts: MAX_SMS_ATTEMPTS,
+  isLowPriority: true,
   async run(context, { tripId, driverId }) {
     const order = await findOrderByTripId(context, tripId);
     const trip = order?.trips.find(({ id }) => id === tripId);

@@ -78,3 +78,11 @@ test('after a lost connection, every server is told to resynchronize', async () 
   await expect.poll(() => interrupted.connectionChanges).toEqual([false, true]);
   await expect.poll(() => steady.connectionChanges).toEqual([true]);
 });
+
+test('after a server crashes, the others are told to resynchronize', async () => {
+  const [survivor, crashed] = [await connectSubscriber(), await connectSubscriber()];
+  // A crashed server never reconnects.
+  crashed.bus.onConnectionChange(crashed.bus.close);
+  await terminateNewestConnection();
+  await expect.poll(() => survivor.connectionChanges).toEqual([true]);
+});

@@ -39,6 +39,18 @@ describe('channels', () => {
     expect(await api.request('GET /notices/unread')).toEqual({ count: 1 });
   });
 
+  test('stores a due reminder before working through a backlog of SMS', async () => {
+    const { passenger } = await createRide(server, { state: 'arrived' });
+    await createOrder(passenger, { scheduledAt: server.clock.getInstantAfter({ minutes: 70 }) });
+    server.clock.advance({ minutes: 11 });
+    let kindsAtFirstSms;
+    vi.spyOn(server.sms, 'send').mockImplementationOnce(async () => {
+      kindsAtFirstSms = await listNoticeKinds(passenger);
+    });
+    await server.runDueJobs();
+    expect(kindsAtFirstSms).toContain('reminder');
+  });
+
   test('retries an SMS that the gateway refused', async () => {
     const { passenger } = await createRide(server, { state: 'arrived' });
     server.sms.isFailing = true;

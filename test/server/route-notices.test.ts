@@ -81,3 +81,21 @@ test('announces a substitute for one ride, and the return of the permanent drive
   ]);
   expect(await listNoticeKinds(driver)).toEqual(['route_activated', 'driver_removed', 'driver_assigned']);
 });
+
+test('sends an SMS for each of two rides cancelled while the first SMS is still queued', async () => {
+  const { passenger, dispatcher, driver } = await activateDailyRoute();
+  for (const { id } of (await driver.api.request('GET /driver/trips')).slice(0, 2)) {
+    await dispatcher.api.request('POST /dispatch/trips/:id/cancel', {
+      params: { id },
+      body: { reason: 'no_car' },
+    });
+  }
+  expect(await deliverSms(server, passenger.phone)).toHaveLength(2);
+});
+
+test("names the nearest ride in the driver's SMS when the route ends", async () => {
+  const { passenger, driver, params } = await activateDailyRoute();
+  const [{ order }] = await driver.api.request('GET /driver/trips');
+  await passenger.api.request('POST /route-requests/:id/end', { params });
+  expect((await deliverSms(server, driver.phone)).at(-1)).toContain(String(order.number));
+});
