@@ -1,6 +1,13 @@
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'lib', 'locales', 'constants'];
 const APP_CODE = `^(index\\.tsx|(${APP_LAYERS.join('|')})/)`;
 
+const CONSOLE_CODE = [
+  '^app/dispatch/',
+  '^components/(dispatch|companies|fleet|regular-routes/console)/',
+  '^components/.+Console\\.tsx$',
+  '^components/app/deferred-screens\\.ts$',
+];
+
 const layerRules = APP_LAYERS.slice(1).map((layer, index) => ({
   name: `${layer}-imports-only-lower-layers`,
   from: { path: `^${layer}/` },
@@ -11,6 +18,11 @@ const rules = [
   ...layerRules,
   { name: 'app-does-not-import-server', from: { path: APP_CODE }, to: { path: '^server/' } },
   { name: 'server-does-not-import-app', from: { path: '^server/' }, to: { path: APP_CODE } },
+  {
+    name: 'only-the-console-imports-console-components',
+    from: { pathNot: CONSOLE_CODE },
+    to: { path: '^components/dispatch/' },
+  },
   {
     name: 'domain-imports-only-domain',
     from: { path: '^domain/' },

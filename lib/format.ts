@@ -11,7 +11,7 @@ import {
   MOSCOW_OFFSET_MINUTES,
   type Instant,
 } from '@/domain/moscow-time';
-import { formatPhone } from './phone-text';
+import { capitalizeText } from './text';
 
 const NO_BREAK_SPACE = '\u00A0';
 const DATE_LOCALES = { ru, en: enGB };
@@ -96,8 +96,7 @@ export function createFormatters(language: Language, t: TFunction, getNow: () =>
 
   /** `month` is `YYYY-MM`. */
   function formatMonth(month: string): string {
-    const text = formatCalendarDate(`${month}-01`, 'LLLL yyyy');
-    return text.charAt(0).toUpperCase() + text.slice(1);
+    return capitalizeText(formatCalendarDate(`${month}-01`, 'LLLL yyyy'));
   }
 
   return {
@@ -111,6 +110,5 @@ export function createFormatters(language: Language, t: TFunction, getNow: () =>
     formatTime,
     formatDateTime,
     formatMonth,
-    formatPhone,
   };
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { PlaceInput } from '@/domain/contracts/place';
+import { joinDetails } from './text';
 
 type PlaceText = Pick<PlaceInput, 'label' | 'address' | 'entrance'>;
 
@@ -16,5 +17,5 @@ export function getEntranceText(entrance: string, t: TFunction): string {
 export function getPlaceSubtitle({ label, address, entrance }: PlaceText, t: TFunction): string {
   const labelParts = splitParts(label.toLowerCase());
   const otherParts = splitParts(address).filter((part) => !labelParts.includes(part.toLowerCase()));
-  return [otherParts.join(', '), entrance && getEntranceText(entrance, t)].filter(Boolean).join(' · ');
+  return joinDetails([otherParts.join(', '), entrance && getEntranceText(entrance, t)]);
 }

@@ -6,6 +6,7 @@ import { disableMaintenanceNotice, GiftedChat, type MessageProps } from 'react-n
 import { Button } from '@/components/core/Button';
 import { space } from '@/constants/theme';
 import { getMoscowDate } from '@/domain/moscow-time';
+import { joinDetails } from '@/lib/text';
 import { MessageBubble } from './MessageBubble';
 import type { ThreadMessage } from './thread-messages';
 
@@ -45,9 +46,7 @@ export function MessageList({ messages, hasEarlier, isLoadingEarlier, onLoadEarl
         text={text}
         sentAt={sentAt}
         status={status}
-        senderLabel={
-          isNewSender ? [t(`chat.roles.${senderRole}`), user.name].filter(Boolean).join(' · ') : null
-        }
+        senderLabel={isNewSender ? joinDetails([t(`chat.roles.${senderRole}`), user.name]) : null}
         isFirstOfDay={!previous || getMoscowDate(previous.sentAt) !== getMoscowDate(sentAt)}
       />
     );

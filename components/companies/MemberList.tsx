@@ -12,7 +12,7 @@ import { SearchField } from '@/components/dispatch/SearchField';
 import { colors } from '@/constants/theme';
 import type { Company, CompanyMember } from '@/domain/contracts/companies';
 import { useCompanyMembers, useRemoveCompanyMember } from '@/hooks/companies';
-import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 import { showToast } from '@/store/toast';
 
 const MemberCard = memo(function MemberCard({
@@ -23,7 +23,6 @@ const MemberCard = memo(function MemberCard({
   onRemove: (member: CompanyMember) => void;
 }) {
   const { t } = useTranslation();
-  const { formatPhone } = useFormat();
   return (
     <Card padded={false}>
       <ListRow

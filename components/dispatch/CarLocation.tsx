@@ -6,7 +6,7 @@ import type { Trip } from '@/domain/contracts/order';
 import { useNearestPlace } from '@/hooks/places';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
-import { joinDetails } from './order-text';
+import { joinDetails } from '@/lib/text';
 
 const STALENESS_CHECK_INTERVAL_MS = 10_000;
 

@@ -2,16 +2,13 @@ import type { TFunction } from 'i18next';
 import type { Order, Trip } from '@/domain/contracts/order';
 import type { Place } from '@/domain/contracts/place';
 import type { Wish } from '@/domain/contracts/wish';
+import { joinDetails } from '@/lib/text';
 
 /** The label, unless it says too little: a passenger's own, such as "Home", or a street in another city. */
 export function describePlace({ label, address, inServiceArea }: Place): string {
   return inServiceArea && address.toLowerCase().includes(label.toLowerCase())
     ? label
     : address.replace(/^Москва, /, '');
-}
-
-export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function describeClass(t: TFunction, order: Pick<Order, 'class' | 'carCount'>): string {

@@ -22,10 +22,11 @@ import type { Driver } from '@/domain/contracts/fleet';
 import { SEAT_CATEGORIES } from '@/domain/enums';
 import { useDriver } from '@/hooks/driver';
 import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 
 function DriverDetails({ driver }: { driver: Driver }) {
   const { t } = useTranslation();
-  const { formatNumber, formatPhone } = useFormat();
+  const { formatNumber } = useFormat();
   const getAnswer = (isTrue: boolean) => t(isTrue ? 'driver.profile.yes' : 'driver.profile.no');
   const seatsText = SEAT_CATEGORIES.filter((category) => driver.childSeats[category])
     .map((category) => `${t(`catalog.seatCategory.${category}`)}\u00A0×\u00A0${driver.childSeats[category]}`)

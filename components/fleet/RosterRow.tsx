@@ -8,13 +8,14 @@ import { Icon } from '@/components/core/Icon';
 import { Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { CarPlateRow } from '@/components/dispatch/CarPlateRow';
-import { joinDetails } from '@/components/dispatch/order-text';
 import { useColumnCount } from '@/components/dispatch/use-column-count';
 import { colors, radii, space } from '@/constants/theme';
 import type { StaffMember } from '@/domain/contracts/fleet';
 import { SEAT_CATEGORIES } from '@/domain/enums';
 import type { RosterDriver } from '@/hooks/fleet';
 import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
+import { joinDetails } from '@/lib/text';
 
 const STATUS_TONES = { blocked: 'danger', onTrip: 'info', onShift: 'success', offShift: 'neutral' } as const;
 
@@ -48,7 +49,7 @@ function DriverEquipmentText({ driver }: { driver: RosterDriver }) {
 /** A table row in a wide window and a stacked card on a phone. */
 export const RosterRow = memo(function RosterRow({ member, onEdit }: RosterRowProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatPhone } = useFormat();
+  const { formatNumber } = useFormat();
   const isWide = useColumnCount() > 1;
   const driver = 'plate' in member ? member : null;
   const status = getStatus(member);

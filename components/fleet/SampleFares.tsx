@@ -3,11 +3,11 @@ import { Card } from '@/components/core/Card';
 import { Section } from '@/components/core/Section';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
-import { joinDetails } from '@/components/dispatch/order-text';
 import { colors } from '@/constants/theme';
 import type { Tariff, TariffUpdate } from '@/domain/contracts/tariffs';
 import { calculateEstimate } from '@/domain/fare';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 
 const SAMPLE_RIDES = [
   { name: 'short', km: 3, minutes: 10, wishes: [] },

@@ -12,6 +12,7 @@ import type { OrderSummary } from '@/domain/contracts/order';
 import { useOrder } from '@/hooks/orders';
 import { useFormat } from '@/hooks/use-format';
 import { findLeadTrip, getOrderStatus } from '@/lib/order-status';
+import { joinDetails } from '@/lib/text';
 
 export function OpenOrderCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function OpenOrderCard({ order }: { order: OrderSummary }) {
       <Column fill gap="xxs">
         <Text variant="bodyStrong">{getStatusTitle(status, order.class, t)}</Text>
         <Text variant="caption" color={colors.inkSecondary} numberOfLines={1}>
-          {captionParts.filter(Boolean).join(' · ')}
+          {joinDetails(captionParts)}
         </Text>
       </Column>
       {etaMinutes ? (

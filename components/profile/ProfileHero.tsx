@@ -8,12 +8,11 @@ import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { colors, space } from '@/constants/theme';
 import type { Profile } from '@/domain/contracts/profile';
-import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 import { NameSheet } from './NameSheet';
 
 export function ProfileHero({ profile, companyName }: { profile: Profile; companyName?: string | null }) {
   const { t } = useTranslation();
-  const { formatPhone } = useFormat();
   const [isEditing, setIsEditing] = useState(false);
 
   return (

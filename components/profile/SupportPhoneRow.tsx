@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/core/ListRow';
 import { useCallPhone } from '@/hooks/use-call-phone';
-import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 
 export function SupportPhoneRow({ phone }: { phone: string }) {
   const { t } = useTranslation();
-  const { formatPhone } = useFormat();
   const callPhone = useCallPhone();
   return (
     <ListRow

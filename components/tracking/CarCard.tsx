@@ -10,6 +10,7 @@ import { Touchable } from '@/components/core/Touchable';
 import { colors, radii, space, tones } from '@/constants/theme';
 import type { ServiceClass } from '@/domain/enums';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 import { getStatusTitle, STATUS_APPEARANCES } from './status-appearance';
 import type { TrackedTrip } from './use-status-message';
 
@@ -39,7 +40,7 @@ export function CarCard({ trip, serviceClass, isExpanded, onToggle, children }: 
         <Column fill gap="xxs">
           <Text variant="bodyStrong">{t('trips.carNumber', { number: trip.carNumber })}</Text>
           <Text variant="caption" color={tones[tone].ink}>
-            {statusParts.filter(Boolean).join(' · ')}
+            {joinDetails(statusParts)}
           </Text>
           {trip.driver && trip.state !== 'cancelled' && !isExpanded && (
             <Text variant="caption" color={colors.inkMuted}>{`${trip.plate} · ${trip.driver.name}`}</Text>

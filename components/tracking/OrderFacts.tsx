@@ -10,10 +10,11 @@ import { colors, space } from '@/constants/theme';
 import type { Order } from '@/domain/contracts/order';
 import { getPickupAt } from '@/domain/schedule';
 import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 
 export function OrderFacts({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatDistance, formatDuration, formatPhone } = useFormat();
+  const { formatDateTime, formatDistance, formatDuration } = useFormat();
   const { delivery, rider } = order;
   const facts = [
     [order.scheduledAt ? 'pickupAt' : 'orderedAt', formatDateTime(getPickupAt(order))],

@@ -14,6 +14,7 @@ import type { OrderSummary } from '@/domain/contracts/order';
 import { getPickupAt } from '@/domain/schedule';
 import { useFormat } from '@/hooks/use-format';
 import { getOrderStatus } from '@/lib/order-status';
+import { capitalizeText, joinDetails } from '@/lib/text';
 import { RouteSummary } from './RouteSummary';
 
 export const TripRow = memo(function TripRow({ order }: { order: OrderSummary }) {
@@ -31,9 +32,9 @@ export const TripRow = memo(function TripRow({ order }: { order: OrderSummary })
     <Card onPress={() => router.push(`/orders/${order.id}`)} testID="trip-row">
       <Row>
         <Column fill gap="xxs">
-          <Text variant="heading">{pickupText.charAt(0).toUpperCase() + pickupText.slice(1)}</Text>
+          <Text variant="heading">{capitalizeText(pickupText)}</Text>
           <Text variant="caption" color={colors.inkMuted}>
-            {captionParts.filter(Boolean).join(' · ')}
+            {joinDetails(captionParts)}
           </Text>
           {order.purpose === 'business' && (
             <Row gap="xs">

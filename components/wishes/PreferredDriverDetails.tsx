@@ -5,6 +5,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { space } from '@/constants/theme';
 import type { PastDriver } from '@/domain/contracts/orders';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 import type { WishOf } from '@/lib/wish-form';
 
 const AVATAR_SIZE = 36;
@@ -22,8 +23,8 @@ export function PreferredDriverDetails({ wish, pastDrivers, onChange }: Preferre
   function describeDriver(driver: PastDriver): string {
     const rating =
       driver.rating !== null && t('wishes.driver.rating', { rating: formatNumber(driver.rating, 1) });
-    const history = [t('wishes.driver.tripCount', { count: driver.tripCount }), rating].filter(Boolean);
-    return `${t(`catalog.class.${driver.class}`)} · ${driver.car}\n${history.join(' · ')}`;
+    const history = joinDetails([t('wishes.driver.tripCount', { count: driver.tripCount }), rating]);
+    return `${t(`catalog.class.${driver.class}`)} · ${driver.car}\n${history}`;
   }
 
   return (

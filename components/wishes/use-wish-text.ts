@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { WishRequest } from '@/domain/contracts/wish';
 import { getWishQuantity } from '@/domain/wishes';
 import { formatPhone } from '@/lib/phone-text';
+import { joinDetails } from '@/lib/text';
 
 export const ELDERLY_HELP_OPTIONS = ['isDoorToDoor', 'hasWheelchair', 'needsBagHelp'] as const;
 
@@ -53,7 +54,7 @@ export function useWishText() {
 
   /** Returns an empty string for a wish without details. */
   function getWishDetails(wish: WishRequest): string {
-    return listDetails(t, wish).filter(Boolean).join(' · ');
+    return joinDetails(listDetails(t, wish));
   }
 
   return { getWishTitle, getWishDetails };

@@ -3,6 +3,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Switch } from '@/components/core/Switch';
 import type { Role } from '@/domain/enums';
 import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
 import type { DevState } from '../dev-api';
@@ -18,7 +19,7 @@ function showError(error: Error): void {
 
 export function PanelContent({ state, onClose }: { state: DevState; onClose: () => void }) {
   const text = usePanelText();
-  const { formatPhone, formatTime } = useFormat();
+  const { formatTime } = useFormat();
   const currentPhone = useSession((session) => session.profile?.phone);
   const signInAs = useTestLogin();
   const setFleetSimulated = useSetFleetSimulated();

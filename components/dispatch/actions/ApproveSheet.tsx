@@ -10,9 +10,10 @@ import { canAmendOrder } from '@/domain/order-state';
 import { useDispatchActions } from '@/hooks/dispatch-actions';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 import { showToast } from '@/store/toast';
 import { DetailRow } from '../DetailRow';
-import { describeClass, joinDetails } from '../order-text';
+import { describeClass } from '../order-text';
 import type { OrderActionProps } from './order-action';
 
 const approvalSchema = dispatchEndpoints['POST /dispatch/orders/:id/approve'].body;

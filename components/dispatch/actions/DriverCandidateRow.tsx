@@ -9,7 +9,8 @@ import { colors, space } from '@/constants/theme';
 import type { DispatchOrder, DriverCandidate } from '@/domain/contracts/dispatch-order';
 import { isCandidateBooked } from '@/domain/driver-ranking';
 import { useFormat } from '@/hooks/use-format';
-import { describeUnmetWishes, joinDetails } from '../order-text';
+import { joinDetails } from '@/lib/text';
+import { describeUnmetWishes } from '../order-text';
 import { useBookingText } from './use-booking-text';
 
 interface DriverCandidateRowProps {

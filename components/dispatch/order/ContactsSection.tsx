@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/core/Card';
 import { Section } from '@/components/core/Section';
 import { Text } from '@/components/core/Text';
+import { ContactRow } from '@/components/support/ContactRow';
 import { colors } from '@/constants/theme';
 import type { DispatchOrder } from '@/domain/contracts/dispatch-order';
 import { findWish } from '@/domain/wishes';
-import { ContactRow } from './ContactRow';
 
 export function ContactsSection({ order }: { order: DispatchOrder }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { colors, radii } from '@/constants/theme';
 import type { DispatchOrder } from '@/domain/contracts/dispatch-order';
 import type { OrderEvent } from '@/domain/contracts/order-event';
 import { useFormat } from '@/hooks/use-format';
-import { joinDetails } from '../order-text';
+import { joinDetails } from '@/lib/text';
 
 const COLLAPSED_EVENT_COUNT = 6;
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/core/Banner';
 import { Column } from '@/components/core/Stack';
 import type { DispatchOrder } from '@/domain/contracts/dispatch-order';
+import { joinDetails } from '@/lib/text';
 import { listSearchingTrips } from '../actions/order-action';
 import { listAttentionItems, type AttentionItem } from '../attention';
-import { joinDetails } from '../order-text';
 
 /** What is wrong with the order and what to do about it. */
 export function OrderAlerts({ order }: { order: DispatchOrder }) {

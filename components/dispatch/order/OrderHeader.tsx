@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/core/Header';
 import { IconButton } from '@/components/core/IconButton';
 import type { DispatchOrder } from '@/domain/contracts/dispatch-order';
+import { joinDetails } from '@/lib/text';
 import { showToast } from '@/store/toast';
-import { describeClass, joinDetails } from '../order-text';
+import { describeClass } from '../order-text';
 import { useColumnCount } from '../use-column-count';
 
 export function OrderHeader({ order, onClose }: { order?: DispatchOrder; onClose: () => void }) {

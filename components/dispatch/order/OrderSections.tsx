@@ -13,8 +13,8 @@ import { canAmendOrder, canEditWishes } from '@/domain/order-state';
 import { getPickupAt } from '@/domain/schedule';
 import { useFormat } from '@/hooks/use-format';
 import { getPaymentTitle } from '@/lib/payment-text';
+import { joinDetails } from '@/lib/text';
 import { DetailRow } from '../DetailRow';
-import { joinDetails } from '../order-text';
 import type { OrderSectionProps } from './order-section-props';
 
 function EditButton({ label, onPress }: { label: string; onPress: () => void }) {

@@ -7,17 +7,18 @@ import { Divider } from '@/components/core/Divider';
 import { IconButton } from '@/components/core/IconButton';
 import { Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { ContactRow } from '@/components/support/ContactRow';
 import { ReceiptLines } from '@/components/trips/ReceiptLines';
 import { colors, space } from '@/constants/theme';
 import type { DispatchTrip } from '@/domain/contracts/dispatch-order';
 import { isTripActive } from '@/domain/trip-state';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 import { getServerNow } from '@/store/clock';
 import { getNextAction, listTripActions } from '../actions/order-action';
 import { CarLocation } from '../CarLocation';
 import { CarPlateRow } from '../CarPlateRow';
-import { describeUnmetWishes, joinDetails } from '../order-text';
-import { ContactRow } from './ContactRow';
+import { describeUnmetWishes } from '../order-text';
 import type { OrderSectionProps } from './order-section-props';
 
 export function TripDetails({ order, trip, onAction }: OrderSectionProps & { trip: DispatchTrip }) {

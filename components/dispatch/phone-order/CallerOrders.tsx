@@ -12,9 +12,10 @@ import type { Order } from '@/domain/contracts/order';
 import { getPickupAt } from '@/domain/schedule';
 import { isTripActive, isTripOpen } from '@/domain/trip-state';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 import { CarLocation } from '../CarLocation';
 import { CarPlateRow } from '../CarPlateRow';
-import { describeClass, joinDetails } from '../order-text';
+import { describeClass } from '../order-text';
 import { OrderProgressBadge } from '../OrderProgressBadge';
 
 export function openOrderInQueue(orderId: string): void {

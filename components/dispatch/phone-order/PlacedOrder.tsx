@@ -7,6 +7,7 @@ import { ScrollArea } from '@/components/core/ScrollArea';
 import { Column } from '@/components/core/Stack';
 import type { Order } from '@/domain/contracts/order';
 import { useFormat } from '@/hooks/use-format';
+import { formatPhone } from '@/lib/phone-text';
 import { DetailRow } from '../DetailRow';
 import { describeClass } from '../order-text';
 import { openOrderInQueue } from './CallerOrders';
@@ -21,7 +22,7 @@ interface PlacedOrderProps {
 /** What to read back to the caller. */
 export function PlacedOrder({ order, phone, onEndCall, onAnotherOrder }: PlacedOrderProps) {
   const { t } = useTranslation();
-  const { formatDateTime, formatMoney, formatPhone } = useFormat();
+  const { formatDateTime, formatMoney } = useFormat();
 
   function continueInQueue() {
     openOrderInQueue(order.id);

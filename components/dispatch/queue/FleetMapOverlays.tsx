@@ -4,11 +4,11 @@ import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { ContactRow } from '@/components/support/ContactRow';
 import { carColors } from '@/constants/map-colors';
 import { colors, radii, shadows, space } from '@/constants/theme';
 import type { FleetDriver } from '@/domain/contracts/fleet';
 import { CarPlateRow } from '../CarPlateRow';
-import { ContactRow } from '../order/ContactRow';
 
 export function FleetLegend({ drivers }: { drivers: readonly FleetDriver[] }) {
   const { t } = useTranslation();

@@ -13,8 +13,9 @@ import { getMinutesBetween } from '@/domain/moscow-time';
 import { isOrderOpen } from '@/domain/order-state';
 import { getPickupAt } from '@/domain/schedule';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/text';
 import { listAttentionItems, type AttentionItem } from '../attention';
-import { describeClass, describePlace, joinDetails } from '../order-text';
+import { describeClass, describePlace } from '../order-text';
 import { OrderProgressBadge } from '../OrderProgressBadge';
 
 interface QueueRowProps {

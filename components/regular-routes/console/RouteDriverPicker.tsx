@@ -5,11 +5,11 @@ import { Avatar } from '@/components/core/Avatar';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { QueryState } from '@/components/core/QueryState';
-import { joinDetails } from '@/components/dispatch/order-text';
 import { SearchField } from '@/components/dispatch/SearchField';
 import type { RouteDriverCandidate, RouteRequest } from '@/domain/contracts/regular-routes';
 import { matchesDriver, parseSearchTerms } from '@/domain/search-terms';
 import { useRouteDriverCandidates } from '@/hooks/regular-routes';
+import { joinDetails } from '@/lib/text';
 
 const MAX_VISIBLE_DRIVERS = 6;
 

@@ -6,7 +6,7 @@ import { Text } from '@/components/core/Text';
 import { colors } from '@/constants/theme';
 import { useCallPhone } from '@/hooks/use-call-phone';
 import { formatPhone } from '@/lib/phone-text';
-import { joinDetails } from '../order-text';
+import { joinDetails } from '@/lib/text';
 
 interface ContactRowProps {
   /** The person's part in the order. */
