@@ -3,6 +3,7 @@ import type { TariffRates, WishSurcharges } from './contracts/tariffs';
 import type { WishRequest } from './contracts/wish';
 import type { TripState } from './enums';
 import { multiplyMoney, subtractMoney, sumMoney, toKopecks } from './money';
+import { listUncancelledTrips } from './trip-state';
 import { getWishQuantity } from './wishes';
 
 export interface RouteLength {
@@ -78,5 +79,5 @@ export function calculateOrderTotal(
   estimate: number,
   trips: readonly { state: TripState; fare: number | null }[],
 ): number {
-  return sumMoney(trips.filter((trip) => trip.state !== 'cancelled').map((trip) => trip.fare ?? estimate));
+  return sumMoney(listUncancelledTrips(trips).map((trip) => trip.fare ?? estimate));
 }

@@ -7,7 +7,7 @@ import {
   type ReviewReason,
   type TripState,
 } from './enums';
-import { hasCarArrived, isTripActive, isTripOpen, isTripPending } from './trip-state';
+import { hasCarArrived, isTripActive, isTripOpen, isTripPending, listUncancelledTrips } from './trip-state';
 import { findWish, isSameWish } from './wishes';
 
 export const MAX_CAR_COUNT = 20;
@@ -64,7 +64,7 @@ export function canEditWishes(trips: Trips): boolean {
 
 /** Time, addresses, price and payment may change until the first car sets off. */
 export function canAmendOrder(trips: Trips): boolean {
-  const remainingTrips = trips.filter((trip) => trip.state !== 'cancelled');
+  const remainingTrips = listUncancelledTrips(trips);
   return remainingTrips.length > 0 && remainingTrips.every((trip) => isTripPending(trip.state));
 }
 

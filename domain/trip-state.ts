@@ -1,3 +1,4 @@
+import type { Trip } from './contracts/order';
 import type { DriverTripState, TripState } from './enums';
 import { getMinutesBetween, toEpochMs, type Instant } from './moscow-time';
 
@@ -36,6 +37,10 @@ export function isBeforeBoarding(state: TripState): boolean {
 
 export function hasCarArrived(state: TripState): boolean {
   return state === 'arrived' || state === 'on_trip' || state === 'done';
+}
+
+export function listUncancelledTrips<Trip extends { state: TripState }>(trips: readonly Trip[]): Trip[] {
+  return trips.filter((trip) => trip.state !== 'cancelled');
 }
 
 export function isPostTripAccessExpired(finishedAt: Instant | null, now: Date): boolean {

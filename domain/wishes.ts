@@ -1,6 +1,8 @@
+import type { Trip } from './contracts/order';
 import type { WishRequest } from './contracts/wish';
 import { WISH_CODES, type ServiceClass, type WishCode } from './enums';
 import type { FieldErrorCode } from './errors';
+import { listUncancelledTrips } from './trip-state';
 
 export const MAX_CHILD_SEATS = 3;
 export const MAX_BAGS = 8;
@@ -68,4 +70,21 @@ export function findWishesError(
 /** The wishes that the driver confirms before En route. */
 export function getChecklistWishes<Wish extends WishRequest>(wishes: readonly Wish[]): Wish[] {
   return wishes.filter((wish) => CHECKLIST_WISH_CODES.includes(wish.code));
+}
+
+/** A wish applies to every car, so it counts as confirmed only when every driver has confirmed it. */
+export function listConfirmedWishIds(trips: readonly Pick<Trip, 'state' | 'confirmedWishIds'>[]): string[] {
+  const [firstTrip, ...otherTrips] = listUncancelledTrips(trips);
+  return (firstTrip?.confirmedWishIds ?? []).filter((id) =>
+    otherTrips.every((trip) => trip.confirmedWishIds.includes(id)),
+  );
+}
+
+/** Also true for a trip that dispatch closed, because closing never records a handover. */
+export function isHandoverDue(
+  { state, handover }: Pick<Trip, 'state' | 'handover'>,
+  wishes: readonly WishRequest[],
+): boolean {
+  const hasBoarded = state === 'on_trip' || state === 'done';
+  return hasBoarded && findWish(wishes, 'nanny') !== undefined && handover?.outcome !== 'handed_over';
 }

@@ -10,3 +10,8 @@ export function getPaymentTitle(
   if (cardLast4) return t('profile.payment.cardTitle', { digits: cardLast4 });
   return companyName ?? t(`catalog.paymentKind.${kind}`);
 }
+
+/** Says whether `method` makes the ride personal or business, or that its company is inactive. */
+export function getPaymentPurposeHint(t: TFunction, method: PaymentMethod): string {
+  return t(`booking.payment.${method.isCompanyActive === false ? 'inactive' : method.kind}`);
+}

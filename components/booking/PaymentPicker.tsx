@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Field } from '@/components/core/Field';
 import { FieldError } from '@/components/core/FieldError';
-import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
 import { Column } from '@/components/core/Stack';
+import { PaymentOptions } from '@/components/payments/PaymentOptions';
 import type { PaymentMethod } from '@/domain/contracts/payment-methods';
-import { getPaymentTitle, PAYMENT_ICONS } from '@/lib/payment-text';
+import { getPaymentPurposeHint } from '@/lib/payment-text';
 
 interface PaymentPickerProps {
   methods: readonly PaymentMethod[];
@@ -23,20 +21,12 @@ export function PaymentPicker({ methods, value, onChange, error, costCenter }: P
   const isCorporate = methods.some((method) => method.id === value && method.kind === 'corporate');
   return (
     <Column gap="sm">
-      <View role="radiogroup" aria-label={t('booking.payment.title')}>
-        <ListGroup>
-          {methods.map((method) => (
-            <ListRow
-              key={method.id}
-              icon={PAYMENT_ICONS[method.kind]}
-              title={getPaymentTitle(t, method)}
-              subtitle={t(`booking.payment.${method.isCompanyActive === false ? 'inactive' : method.kind}`)}
-              selected={method.id === value}
-              onPress={() => onChange(method.id)}
-            />
-          ))}
-        </ListGroup>
-      </View>
+      <PaymentOptions
+        methods={methods}
+        selectedId={value}
+        getHint={(method) => getPaymentPurposeHint(t, method)}
+        onSelect={onChange}
+      />
       <FieldError message={error} />
       {isCorporate && costCenter && (
         <Field

@@ -5,8 +5,15 @@ import { useIsOnline } from '@/store/connectivity';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
+export interface QuerySnapshot<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryStateProps<Data> {
-  query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
+  query: QuerySnapshot<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/core/Badge';
 import type { Order, Trip } from '@/domain/contracts/order';
+import { listUncancelledTrips } from '@/domain/trip-state';
 import { STATE_TONES } from './state-tones';
 
 interface OrderProgressBadgeProps {
@@ -10,7 +11,7 @@ interface OrderProgressBadgeProps {
 /** The state of an order's only car, or how many of its cars have a driver. */
 export function OrderProgressBadge({ order }: OrderProgressBadgeProps) {
   const { t } = useTranslation();
-  const trips = order.trips.filter((trip) => trip.state !== 'cancelled');
+  const trips = listUncancelledTrips(order.trips);
   const [firstTrip] = trips;
   if (!firstTrip || order.state === 'completed' || order.state === 'needs_dispatch') {
     return <Badge dot tone={STATE_TONES[order.state]} label={t(`catalog.orderState.${order.state}`)} />;

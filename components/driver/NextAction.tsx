@@ -11,13 +11,14 @@ import { getDistanceKm } from '@/domain/geometry';
 import { getMinutesBetween } from '@/domain/moscow-time';
 import { getNextDriverState } from '@/domain/trip-state';
 import { isAtPickup } from '@/domain/waiting';
+import { isHandoverDue } from '@/domain/wishes';
 import { enqueueTripAction } from '@/hooks/driver';
 import { useFormat } from '@/hooks/use-format';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { getServerNow } from '@/store/clock';
 import { getRecentPosition } from '@/store/location-sharing';
 import { HandoverButton } from './HandoverButton';
-import { getLoadKind, getNextStop, isHandoverDue, listUnconfirmedWishIds } from './trip-display';
+import { getLoadKind, getNextStop, listUnconfirmedWishIds } from './trip-display';
 
 /** The next action appears under the same finger, so a double tap would otherwise skip a state. */
 const DOUBLE_TAP_GUARD_MS = 1000;
@@ -77,7 +78,7 @@ export function NextAction({ trip, hasOtherActiveTrip, onChecklistRequired }: Ne
     else advanceTrip(state);
   }
 
-  if (isHandoverDue(trip)) return <HandoverButton trip={trip} />;
+  if (isHandoverDue(trip, trip.order.wishes)) return <HandoverButton trip={trip} />;
   if (!nextState) {
     return (
       <Button

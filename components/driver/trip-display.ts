@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/theme';
 import type { DriverTrip } from '@/domain/contracts/driver';
 import type { TripState } from '@/domain/enums';
 import { isBeforeBoarding } from '@/domain/trip-state';
-import { findWish, getChecklistWishes } from '@/domain/wishes';
+import { getChecklistWishes } from '@/domain/wishes';
 
 export const DRIVER_STATE_TONES: Record<TripState, Tone> = {
   searching: 'neutral',
@@ -21,12 +21,6 @@ export function getLoadKind({ order }: DriverTrip): 'parcel' | 'passenger' {
 
 export function getNextStop({ state, order }: DriverTrip) {
   return isBeforeBoarding(state) ? order.originPlace : order.destPlace;
-}
-
-/** Also true for a trip that dispatch closed, because closing never records a handover. */
-export function isHandoverDue({ state, handover, order }: DriverTrip): boolean {
-  const hasBoarded = state === 'on_trip' || state === 'done';
-  return hasBoarded && findWish(order.wishes, 'nanny') !== undefined && handover?.outcome !== 'handed_over';
 }
 
 export function listUnconfirmedWishIds({ state, order, confirmedWishIds }: DriverTrip): string[] {

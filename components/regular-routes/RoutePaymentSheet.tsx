@@ -1,45 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { PaymentPicker } from '@/components/booking/PaymentPicker';
-import { QueryState } from '@/components/core/QueryState';
-import { Sheet } from '@/components/core/Sheet';
+import { ChangePaymentSheet } from '@/components/payments/ChangePaymentSheet';
 import type { RouteRequest } from '@/domain/contracts/regular-routes';
 import { usePaymentMethods } from '@/hooks/payment-methods';
 import { useChangeRoutePayment } from '@/hooks/regular-routes';
-import { useErrorText } from '@/hooks/use-error-text';
-import { showToast } from '@/store/toast';
+import { getPaymentPurposeHint } from '@/lib/payment-text';
 
 export function RoutePaymentSheet({ route, onClose }: { route: RouteRequest; onClose: () => void }) {
   const { t } = useTranslation();
-  const { getErrorText } = useErrorText();
   const methodsQuery = usePaymentMethods();
   const changePayment = useChangeRoutePayment(route.id);
-
-  function selectMethod(paymentMethodId: string) {
-    changePayment.mutate(paymentMethodId, {
-      onSuccess() {
-        onClose();
-        showToast(t('routes.detail.paymentChanged'));
-      },
-    });
-  }
-
   return (
-    <Sheet
-      visible
+    <ChangePaymentSheet
       title={t('routes.detail.payment')}
       subtitle={t('routes.detail.paymentHint')}
+      successMessage={t('routes.detail.paymentChanged')}
+      methodsQuery={methodsQuery}
+      selectedId={route.paymentMethodId}
+      getHint={(method) => getPaymentPurposeHint(t, method)}
+      onSave={changePayment.mutateAsync}
       onClose={onClose}
-    >
-      <QueryState query={methodsQuery}>
-        {(methods) => (
-          <PaymentPicker
-            methods={methods}
-            value={route.paymentMethodId}
-            error={changePayment.error ? getErrorText(changePayment.error) : undefined}
-            onChange={selectMethod}
-          />
-        )}
-      </QueryState>
-    </Sheet>
+    />
   );
 }

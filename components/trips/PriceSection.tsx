@@ -10,6 +10,7 @@ import { colors, space } from '@/constants/theme';
 import type { Order } from '@/domain/contracts/order';
 import { itemizeEstimate, sumPriceLines } from '@/domain/fare';
 import { canAmendOrder } from '@/domain/order-state';
+import { listUncancelledTrips } from '@/domain/trip-state';
 import { useFormat } from '@/hooks/use-format';
 import { useShareText } from '@/hooks/use-share-text';
 import { getPaymentTitle, PAYMENT_ICONS } from '@/lib/payment-text';
@@ -25,7 +26,7 @@ export function PriceSection({ order, onChangePayment }: { order: Order; onChang
   const isFinal = order.state === 'completed';
   const isDelivery = order.class === 'delivery';
   const hasSeveralCars = order.trips.length > 1;
-  const billedCarCount = order.trips.filter((trip) => trip.state !== 'cancelled').length;
+  const billedCarCount = listUncancelledTrips(order.trips).length;
   const estimateLabel = t(order.isPriceApproved ? 'trips.price.approved' : 'trips.price.estimate');
 
   function getFootnote(): string {

@@ -1,6 +1,6 @@
 import { getMoscowDate } from '@/domain/moscow-time';
 import { formatPlainPhone } from '@/domain/phone';
-import { hasCarArrived } from '@/domain/trip-state';
+import { hasCarArrived, listUncancelledTrips } from '@/domain/trip-state';
 import type { Config } from '@/server/config';
 import {
   getTrackingUrl,
@@ -34,7 +34,7 @@ function getRouteEventKey({ routeRequestId }: OrderRecord, event: NewOrderEvent,
 }
 
 function getCarProgress(order: OrderRecord, hasReachedStage: (trip: TripRecord) => boolean) {
-  const trips = order.trips.filter((trip) => trip.state !== 'cancelled');
+  const trips = listUncancelledTrips(order.trips);
   return { count: trips.filter(hasReachedStage).length, total: trips.length };
 }
 

@@ -1,7 +1,7 @@
 import type { HandoverRequest } from '@/domain/contracts/driver';
 import { DomainError } from '@/domain/errors';
 import { getTapTime, isTripOpen } from '@/domain/trip-state';
-import { findWish } from '@/domain/wishes';
+import { isHandoverDue } from '@/domain/wishes';
 import type { TripRecord } from '@/server/orders/order-record';
 import type { OrderEdit } from '@/server/orders/update-order';
 import { assertTripNotCancelled } from './advance-trip';
@@ -26,8 +26,7 @@ export function confirmWishes(edit: OrderEdit, trip: TripRecord, wishIds: string
 export function recordHandover(edit: OrderEdit, trip: TripRecord, request: HandoverRequest): void {
   assertTripNotCancelled(trip);
   if (trip.handover?.outcome === request.outcome) return;
-  const hasBoarded = trip.state === 'on_trip' || trip.state === 'done';
-  if (!findWish(edit.order.wishes, 'nanny') || !hasBoarded || trip.handover?.outcome === 'handed_over') {
+  if (!isHandoverDue(trip, edit.order.wishes)) {
     throw new DomainError('invalid_state', `Trip ${trip.id} has no child to hand over`);
   }
 

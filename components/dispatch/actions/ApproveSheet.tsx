@@ -7,6 +7,7 @@ import { RouteSummary } from '@/components/trips/RouteSummary';
 import { dispatchEndpoints } from '@/domain/contracts/dispatch';
 import { multiplyMoney, parseMoney } from '@/domain/money';
 import { canAmendOrder } from '@/domain/order-state';
+import { listUncancelledTrips } from '@/domain/trip-state';
 import { useDispatchActions } from '@/hooks/dispatch-actions';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useFormat } from '@/hooks/use-format';
@@ -28,7 +29,7 @@ export function ApproveSheet({ order, onClose }: OrderActionProps) {
     onClose();
     showToast(t('dispatch.approve.done'));
   });
-  const carCount = order.trips.filter((trip) => trip.state !== 'cancelled').length;
+  const carCount = listUncancelledTrips(order.trips).length;
   const price = parseMoney(priceText) ?? order.estimate;
 
   return (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { WishesSheet } from '@/components/wishes/WishesSheet';
+import { OrderWishesSheet } from '@/components/wishes/OrderWishesSheet';
 import type { WishRequest } from '@/domain/contracts/wish';
-import { repriceForWishes } from '@/domain/fare';
 import { useCaller } from '@/hooks/callers';
 import { useDispatchActions } from '@/hooks/dispatch-actions';
 import { showToast } from '@/store/toast';
@@ -18,16 +17,6 @@ export function EditWishesSheet({ order, onClose }: OrderActionProps) {
   }
 
   return (
-    <WishesSheet
-      visible
-      wishes={order.wishes}
-      serviceClass={order.class}
-      tariff={order.tariff}
-      carCount={order.trips.filter((trip) => trip.state !== 'cancelled').length}
-      pastDrivers={caller?.pastDrivers}
-      getEstimate={(wishes) => repriceForWishes(order, wishes)}
-      onSave={saveWishes}
-      onClose={onClose}
-    />
+    <OrderWishesSheet order={order} pastDrivers={caller?.pastDrivers} onSave={saveWishes} onClose={onClose} />
   );
 }

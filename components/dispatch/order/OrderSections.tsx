@@ -11,6 +11,7 @@ import { WishList } from '@/components/wishes/WishList';
 import { colors, space } from '@/constants/theme';
 import { canAmendOrder, canEditWishes } from '@/domain/order-state';
 import { getPickupAt } from '@/domain/schedule';
+import { listConfirmedWishIds } from '@/domain/wishes';
 import { useFormat } from '@/hooks/use-format';
 import { getPaymentTitle } from '@/lib/payment-text';
 import { joinDetails } from '@/lib/text';
@@ -76,10 +77,6 @@ export function WishesSection({ order, onAction }: OrderSectionProps) {
   const isEditable = canEditWishes(order.trips);
   if (order.wishes.length === 0 && !isEditable) return null;
 
-  const trips = order.trips.filter((trip) => trip.state !== 'cancelled');
-  const confirmedWishIds = trips[0]?.confirmedWishIds.filter((id) =>
-    trips.every((trip) => trip.confirmedWishIds.includes(id)),
-  );
   return (
     <Section
       title={t('dispatch.order.wishes')}
@@ -94,7 +91,7 @@ export function WishesSection({ order, onAction }: OrderSectionProps) {
     >
       <Card>
         {order.wishes.length > 0 ? (
-          <WishList wishes={order.wishes} confirmedWishIds={confirmedWishIds} />
+          <WishList wishes={order.wishes} confirmedWishIds={listConfirmedWishIds(order.trips)} />
         ) : (
           <Text variant="caption" color={colors.inkMuted}>
             {t('dispatch.order.noWishes')}
