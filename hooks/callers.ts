@@ -1,16 +1,11 @@
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { OrderRequest } from '@/domain/contracts/order-request';
 import type { Contact } from '@/domain/contracts/primitives';
+import { callerKeys, dispatchOrderKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
-import { dispatchOrderKeys } from './dispatch-orders';
 
 /** Keeps the car's position and ETA current during a call. */
 const CALLER_POLL_INTERVAL_MS = 10_000;
-
-const callerKeys = {
-  all: ['dispatch', 'callers'] as const,
-  byPhone: (phone: string | undefined) => ['dispatch', 'callers', phone] as const,
-};
 
 /** `phone` is in E.164 form. The data is null for a number without an account. */
 export function useCaller(phone: string | undefined) {

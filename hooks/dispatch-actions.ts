@@ -2,8 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { DispatchOrder } from '@/domain/contracts/dispatch-order';
 import type { EndpointKey } from '@/domain/contracts/endpoints';
 import type { ApiInput } from '@/lib/api';
+import { dispatchOrderKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
-import { dispatchOrderKeys } from './dispatch-orders';
 
 type Body<Key extends EndpointKey> = ApiInput<Key> extends { body: infer Value } ? Value : never;
 

@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { QueueQuery } from '@/domain/contracts/dispatch';
 import { CURSOR_PAGING } from '@/lib/paging';
+import { dispatchOrderKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 
 export type QueueFilters = Pick<QueueQuery, 'state' | 'filter' | 'q'>;
@@ -8,16 +9,6 @@ export type QueueFilters = Pick<QueueQuery, 'state' | 'filter' | 'q'>;
 const QUEUE_PAGE_SIZE = 50;
 /** Alerts are raised by elapsed time, which no socket event announces. */
 const ALERT_POLL_INTERVAL_MS = 15_000;
-
-export const dispatchOrderKeys = {
-  all: ['dispatch', 'orders'] as const,
-  counts: ['dispatch', 'orders', 'counts'] as const,
-  hasAny: ['dispatch', 'orders', 'counts', 'any'] as const,
-  queue: (filters: QueueFilters) => ['dispatch', 'orders', 'queue', filters] as const,
-  detail: (orderId: string | undefined) => ['dispatch', 'orders', 'detail', orderId] as const,
-  drivers: (tripId: string, q: string) => ['dispatch', 'orders', 'candidates', tripId, 'drivers', q] as const,
-  nannies: (tripId: string) => ['dispatch', 'orders', 'candidates', tripId, 'nannies'] as const,
-};
 
 export function useQueue(filters: QueueFilters) {
   const { api } = useServices();

@@ -5,14 +5,13 @@ import type { DriverTrip } from '@/domain/contracts/driver';
 import { MINUTE_MS } from '@/domain/moscow-time';
 import { isPostTripAccessExpired } from '@/domain/trip-state';
 import { ApiError, isTransientError } from '@/lib/api-error';
+import { driverKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 import { applyQueuedActions, sendTripAction, type TripAction } from '@/lib/trip-actions';
 import { getServerNow } from '@/store/clock';
 import { addRefusal, useTripActionQueue } from '@/store/trip-actions';
 import { useNow } from './use-now';
 import { useQueueSender } from './use-queue-sender';
-
-const driverKeys = { me: ['driver', 'me'], trips: ['driver', 'trips'] };
 
 export function useDriver() {
   const { api } = useServices();

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 import type { FeedbackQuery, FeedbackRequest } from '@/domain/contracts/feedback';
 import type { Trip } from '@/domain/contracts/order';
 import { CURSOR_PAGING } from '@/lib/paging';
+import { orderKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 
 export function useFeedbackList(subject: FeedbackQuery['subject']) {
@@ -19,7 +20,7 @@ export function useSaveTripFeedback(trip: Trip) {
   return useMutation({
     mutationFn: (body: FeedbackRequest) =>
       api.request('PUT /trips/:id/feedback', { params: { id: trip.id }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['orders', 'detail', trip.orderId] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: orderKeys.detail(trip.orderId) }),
   });
 }
 

@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { DriverRequest, FleetDriver, StaffRequest } from '@/domain/contracts/fleet';
-import type { TariffUpdate } from '@/domain/contracts/tariffs';
-import type { ServiceClass } from '@/domain/enums';
+import { FLEET_DRIVERS_KEY } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 
 export type StaffGroup = 'nannies' | 'dispatchers';
@@ -11,7 +10,7 @@ export type RosterDriver = Omit<FleetDriver, 'position'>;
 export function useDrivers<Selection = FleetDriver[]>(select?: (drivers: FleetDriver[]) => Selection) {
   const { api } = useServices();
   return useQuery({
-    queryKey: ['dispatch', 'drivers'],
+    queryKey: FLEET_DRIVERS_KEY,
     queryFn: () => api.request('GET /dispatch/drivers'),
     select,
   });
@@ -64,14 +63,4 @@ export function useSetBlocked(group: StaffGroup | 'drivers', id: string) {
   return useFleetMutation((isBlocked: boolean) =>
     api.request(`PATCH /dispatch/${group}/:id`, { params: { id }, body: { isBlocked } }),
   );
-}
-
-export function useSaveTariff(serviceClass: ServiceClass) {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: TariffUpdate) =>
-      api.request('PUT /dispatch/tariffs/:class', { params: { class: serviceClass }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['tariffs'] }),
-  });
 }

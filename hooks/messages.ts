@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Message, MessagePage } from '@/domain/contracts/messages';
 import { ERROR_STATUSES } from '@/domain/errors';
 import { ApiError, isTransientError } from '@/lib/api-error';
-import { messageKeys, storeMessage } from '@/lib/message-cache';
+import { storeMessage } from '@/lib/message-cache';
+import { CURSOR_PAGING } from '@/lib/paging';
+import { messageKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 import { useChatOutbox, useRefusedMessages } from '@/store/chat';
 import { getServerNow } from '@/store/clock';
@@ -33,8 +35,7 @@ export function useMessages(tripId: string) {
     queryKey: messageKeys.thread(tripId),
     queryFn: ({ pageParam }) =>
       api.request('GET /trips/:id/messages', { params: { id: tripId }, query: { cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
+    ...CURSOR_PAGING,
     select: selectNewestFirst,
   });
 }

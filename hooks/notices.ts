@@ -1,15 +1,14 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { CURSOR_PAGING } from '@/lib/paging';
+import { noticeKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
-
-const noticeKeys = { list: ['notices', 'list'], unread: ['notices', 'unread'] };
 
 export function useNotices() {
   const { api } = useServices();
   return useInfiniteQuery({
     queryKey: noticeKeys.list,
     queryFn: ({ pageParam }) => api.request('GET /notices', { query: { cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
+    ...CURSOR_PAGING,
     staleTime: 0,
   });
 }

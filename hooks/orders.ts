@@ -13,6 +13,7 @@ import type { Purpose } from '@/domain/enums';
 import { isOrderOpen } from '@/domain/order-state';
 import type { Api } from '@/lib/api';
 import { CURSOR_PAGING } from '@/lib/paging';
+import { orderKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 
 export type OrderScope = 'upcoming' | 'past';
@@ -23,13 +24,6 @@ const PAGE_SIZE = 30;
 const MAX_PREFETCHED_ORDER_COUNT = 10;
 /** An order that the socket reports as changed is fetched again sooner. */
 const PREFETCH_STALE_TIME_MS = 300_000;
-
-const orderKeys = {
-  lists: ['orders', 'list'],
-  list: (scope: OrderScope, purpose?: Purpose) => ['orders', 'list', scope, purpose ?? 'all'],
-  detail: (id: string) => ['orders', 'detail', id],
-  recentPlaces: ['orders', 'recent-places'],
-};
 
 function createOrderQuery(api: Api, id: string) {
   return queryOptions({

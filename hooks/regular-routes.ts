@@ -8,13 +8,8 @@ import type {
 import type { RouteRequestState } from '@/domain/enums';
 import type { Api } from '@/lib/api';
 import { CURSOR_PAGING } from '@/lib/paging';
+import { orderKeys, routeKeys } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
-
-const routeKeys = {
-  own: ['routes', 'own'],
-  detail: (id: string) => ['routes', 'detail', id],
-  console: ['dispatch', 'routes'],
-};
 
 export function useOwnRoutes() {
   const { api } = useServices();
@@ -66,7 +61,7 @@ function useRouteMutation<Input = void>(sendRequest: (api: Api, input: Input) =>
     mutationFn: (input: Input) => sendRequest(api, input),
     onSuccess(route) {
       queryClient.setQueryData(routeKeys.detail(route.id), route);
-      for (const queryKey of [routeKeys.own, routeKeys.console, ['orders']])
+      for (const queryKey of [routeKeys.own, routeKeys.console, orderKeys.all])
         void queryClient.invalidateQueries({ queryKey });
     },
   });

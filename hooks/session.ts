@@ -2,14 +2,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import type { ApiInput, ApiResponse } from '@/lib/api';
 import { clearAccountQueries } from '@/lib/query-cache';
+import { PROFILE_KEY } from '@/lib/query-keys';
 import { useServices } from '@/lib/services';
 import { recordCodeRequest, useCodeRequest } from '@/store/code-request';
 import { useIsOnline } from '@/store/connectivity';
 import { clearAccountStores } from '@/store/persisted-store';
 import { useSession } from '@/store/session';
 import { useSettings } from '@/store/settings';
-
-const PROFILE_KEY = ['me'];
 
 /** Removes the session, the cache, the queues and the draft from this device. */
 export function useClearAccount() {

@@ -1,7 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { messageKeys, storeMessage, storeReadMark } from './message-cache';
+import { storeMessage, storeReadMark } from './message-cache';
 import { patchFleetPositions, patchTripPosition } from './position-cache';
 import { createQueryInvalidator } from './query-invalidator';
+import {
+  callerKeys,
+  dispatchOrderKeys,
+  driverKeys,
+  FLEET_DRIVERS_KEY,
+  messageKeys,
+  noticeKeys,
+  orderKeys,
+  PROFILE_KEY,
+  routeKeys,
+} from './query-keys';
 import type { Realtime } from './realtime';
 
 const DETAIL_INTERVAL_MS = 250;
@@ -22,27 +33,22 @@ export function startLiveQueries(realtime: Realtime, queryClient: QueryClient): 
     // The server does not replay the events of a disconnected period.
     realtime.subscribe('connect', () => details.invalidate([])),
     // If the server ended the session, this request gets a 401, which returns the app to sign-in.
-    realtime.subscribe('disconnect', () => details.invalidate(['me'])),
+    realtime.subscribe('disconnect', () => details.invalidate(PROFILE_KEY)),
     realtime.subscribe('query:invalidate', ({ queryKey }) => queue.invalidate(queryKey)),
     realtime.subscribe('order:update', ({ orderId }) => {
       details.invalidate(
-        ['orders', 'detail', orderId],
-        ['orders', 'list'],
-        ['routes'],
-        ['driver', 'trips'],
-        ['dispatch', 'orders', 'detail', orderId],
+        orderKeys.detail(orderId),
+        orderKeys.lists,
+        routeKeys.all,
+        driverKeys.trips,
+        dispatchOrderKeys.detail(orderId),
       );
-      queue.invalidate(
-        ['dispatch', 'orders', 'queue'],
-        ['dispatch', 'orders', 'counts'],
-        ['dispatch', 'callers'],
-        messageKeys.chats,
-      );
-      fleet.invalidate(['dispatch', 'drivers'], ['dispatch', 'orders', 'candidates']);
+      queue.invalidate(dispatchOrderKeys.queues, dispatchOrderKeys.counts, callerKeys.all, messageKeys.chats);
+      fleet.invalidate(FLEET_DRIVERS_KEY, dispatchOrderKeys.candidates);
     }),
     realtime.subscribe('trip:update', (update) => patchTripPosition(queryClient, update)),
     realtime.subscribe('fleet:positions', (positions) => patchFleetPositions(queryClient, positions)),
-    realtime.subscribe('notice:new', () => details.invalidate(['notices'])),
+    realtime.subscribe('notice:new', () => details.invalidate(noticeKeys.all)),
     realtime.subscribe('message:new', (message) => {
       storeMessage(queryClient, message);
       details.invalidate(messageKeys.unread);

@@ -1,13 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Message, MessagePage } from '@/domain/contracts/messages';
 import type { ReadMark } from '@/domain/contracts/socket-events';
-
-export const messageKeys = {
-  unread: ['messages', 'unread'],
-  chats: ['messages', 'chat'],
-  chat: (tripId: string) => ['messages', 'chat', tripId],
-  thread: (tripId: string) => ['messages', 'thread', tripId],
-};
+import { messageKeys } from './query-keys';
 
 function updateThread(
   queryClient: QueryClient,

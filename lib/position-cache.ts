@@ -3,6 +3,7 @@ import type { FleetDriver } from '@/domain/contracts/fleet';
 import type { Order } from '@/domain/contracts/order';
 import type { DriverPosition } from '@/domain/contracts/positions';
 import type { TripUpdate } from '@/domain/contracts/socket-events';
+import { FLEET_DRIVERS_KEY, orderKeys } from './query-keys';
 
 /** Unlike a plain `setQueryData`, it does not make the rest of the data count as fresh. */
 function patchQueryData<Data>(
@@ -20,7 +21,7 @@ function patchQueryData<Data>(
 export function patchTripPosition(queryClient: QueryClient, update: TripUpdate): void {
   const { driverLat, driverLng, heading, positionAt, etaMin } = update;
   if (positionAt === null) return;
-  patchQueryData<Order>(queryClient, ['orders', 'detail', update.orderId], (order) => ({
+  patchQueryData<Order>(queryClient, orderKeys.detail(update.orderId), (order) => ({
     ...order,
     trips: order.trips.map((trip) => {
       const isSameCar = trip.id === update.tripId && trip.driverId === update.driverId;
@@ -32,7 +33,7 @@ export function patchTripPosition(queryClient: QueryClient, update: TripUpdate):
 
 export function patchFleetPositions(queryClient: QueryClient, positions: DriverPosition[]): void {
   const positionsByDriver = new Map(positions.map((position) => [position.driverId, position]));
-  patchQueryData<FleetDriver[]>(queryClient, ['dispatch', 'drivers'], (drivers) =>
+  patchQueryData<FleetDriver[]>(queryClient, FLEET_DRIVERS_KEY, (drivers) =>
     drivers.map((driver) => {
       const position = positionsByDriver.get(driver.id);
       if (!position || position.positionAt < (driver.position?.positionAt ?? '')) return driver;
