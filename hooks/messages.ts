@@ -3,8 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message, MessagePage } from '@/domain/contracts/messages';
-import { ERROR_STATUSES } from '@/domain/errors';
-import { ApiError, isTransientError } from '@/lib/api-error';
+import { isTransientError, toApiError } from '@/lib/api-error';
 import { storeMessage } from '@/lib/message-cache';
 import { CURSOR_PAGING } from '@/lib/paging';
 import { messageKeys } from '@/lib/query-keys';
@@ -92,7 +91,7 @@ export function useOutboxSender(): void {
     const acknowledgement = await realtime.send('message:send', { tripId, body, clientId });
     if (acknowledgement.ok) return storeMessage(queryClient, acknowledgement.message);
 
-    const error = new ApiError(ERROR_STATUSES[acknowledgement.error.code], acknowledgement.error);
+    const error = toApiError(acknowledgement.error);
     if (isTransientError(error)) throw error;
     useRefusedMessages.getState().enqueue(message);
     showToast(t('chat.refusedToast'), 'danger');

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasErrorCode } from '@/lib/api-error';
+import { isMissingResourceError } from '@/lib/api-error';
 import { useServices } from '@/lib/services';
 
 const POLL_INTERVAL_MS = 5000;
@@ -11,7 +11,7 @@ export function useTrackedOrder(token: string) {
     queryKey: ['tracking', token],
     queryFn: () =>
       api.request('GET /tracking/:token', { params: { token } }).catch((error: unknown) => {
-        if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) return null;
+        if (isMissingResourceError(error)) return null;
         throw error;
       }),
     refetchInterval: ({ state }) => (state.data === null ? false : POLL_INTERVAL_MS),

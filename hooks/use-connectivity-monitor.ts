@@ -4,7 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { ApiError, NO_RESPONSE_STATUS } from '@/lib/api-error';
 import { useServices } from '@/lib/services';
-import { useConnectivity, type Reachability } from '@/store/connectivity';
+import { subscribeToRecovery, useConnectivity, type Reachability } from '@/store/connectivity';
 
 const HEALTH_TIMEOUT_MS = 5000;
 const HEALTH_INTERVALS_MS: Record<Reachability, number> = {
@@ -59,13 +59,5 @@ export function useConnectivityMonitor(): void {
     return () => subscription.remove();
   }, [checkHealth]);
 
-  useEffect(
-    () =>
-      useConnectivity.subscribe((current, previous) => {
-        if (previous.reachability === 'unreachable' && current.reachability === 'reachable') {
-          void queryClient.invalidateQueries();
-        }
-      }),
-    [queryClient],
-  );
+  useEffect(() => subscribeToRecovery(() => void queryClient.invalidateQueries()), [queryClient]);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/lib/services';
-import { useConnectivity } from '@/store/connectivity';
+import { subscribeToRecovery } from '@/store/connectivity';
 import { useSession } from '@/store/session';
 
 /** Keeps the socket open for as long as there is a session. */
@@ -14,9 +14,7 @@ export function useSocketConnection(): void {
     realtime.connect();
 
     // After an outage, the old socket may be dead and still appear connected.
-    const unsubscribeFromConnectivity = useConnectivity.subscribe((current, previous) => {
-      if (previous.reachability === 'unreachable' && current.reachability === 'reachable') realtime.connect();
-    });
+    const unsubscribeFromConnectivity = subscribeToRecovery(() => realtime.connect());
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active' && !realtime.isConnected()) realtime.connect();
     });

@@ -1,4 +1,10 @@
-import type { ErrorCode, ErrorDetails, FieldErrors } from '@/domain/errors';
+import {
+  ERROR_STATUSES,
+  type ErrorBody,
+  type ErrorCode,
+  type ErrorDetails,
+  type FieldErrors,
+} from '@/domain/errors';
 
 export type ApiErrorCode = ErrorCode | 'timeout' | 'network';
 
@@ -42,4 +48,14 @@ export function isTransientError(error: unknown): boolean {
 
 export function getFieldErrors(error: unknown): FieldErrors {
   return error instanceof ApiError ? error.fields : {};
+}
+
+/** A malformed id or token in a link fails validation, which to the user means the same as not found. */
+export function isMissingResourceError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
+}
+
+/** Converts the refusal in a socket acknowledgement, which has no HTTP status of its own. */
+export function toApiError(body: ErrorBody): ApiError {
+  return new ApiError(ERROR_STATUSES[body.code], body);
 }

@@ -1,4 +1,3 @@
-import { createAccountStore } from './persisted-store';
 import { createQueueStore } from './queue-store';
 
 export interface OutgoingMessage {
@@ -15,16 +14,7 @@ export const useChatOutbox = createQueueStore<OutgoingMessage>('chat-outbox');
 /** Messages that the server refused. They stay in their thread, marked as not delivered. */
 export const useRefusedMessages = createQueueStore<OutgoingMessage>('chat-refused');
 
-interface ChatDraftsState {
-  textByTripId: Record<string, string>;
-  setText(tripId: string, text: string): void;
+/** The key of the thread's unsent text in the text drafts. */
+export function getChatDraftKey(tripId: string): string {
+  return `chat-${tripId}`;
 }
-
-export const useChatDrafts = createAccountStore<ChatDraftsState>('chat-drafts', (set, get) => ({
-  textByTripId: {},
-  setText(tripId, text) {
-    const textByTripId = { ...get().textByTripId, [tripId]: text };
-    if (text === '') delete textByTripId[tripId];
-    set({ textByTripId });
-  },
-}));

@@ -15,3 +15,10 @@ export function recordRequestOutcome(hasResponse: boolean): void {
 export function useIsOnline(): boolean {
   return useConnectivity(({ reachability }) => reachability !== 'unreachable');
 }
+
+/** Calls `listener` each time the API answers again after an outage. Returns a function that removes it. */
+export function subscribeToRecovery(listener: () => void): () => void {
+  return useConnectivity.subscribe((current, previous) => {
+    if (previous.reachability === 'unreachable' && current.reachability === 'reachable') listener();
+  });
+}

@@ -1,6 +1,5 @@
 import type { LocationReport, LocationResult } from '@/domain/contracts/positions';
-import { ERROR_STATUSES } from '@/domain/errors';
-import { ApiError } from '@/lib/api-error';
+import { ApiError, toApiError } from '@/lib/api-error';
 import type { FixHandler } from '@/lib/location-fix';
 import { stopTracking } from '@/lib/location-tracker';
 import type { Services } from '@/lib/services';
@@ -22,8 +21,7 @@ async function restoreSession({ storage, tokenStore }: Services): Promise<void> 
 async function sendReport({ api, realtime }: Services, report: LocationReport): Promise<LocationResult> {
   if (!realtime.isConnected()) return api.request('POST /driver/location', { body: report });
   const acknowledgement = await realtime.send('driver:location', report);
-  if (!acknowledgement.ok)
-    throw new ApiError(ERROR_STATUSES[acknowledgement.error.code], acknowledgement.error);
+  if (!acknowledgement.ok) throw toApiError(acknowledgement.error);
   return acknowledgement;
 }
 

@@ -8,3 +8,7 @@ export function useTextDraft(key: string, savedText = '') {
   const setText = (nextText: string | undefined) => void useTextDrafts.setState({ [key]: nextText });
   return [text, setText] as const;
 }
+
+export function useHasTextDraft(key: string): boolean {
+  return useTextDrafts((drafts) => Boolean(drafts[key]));
+}

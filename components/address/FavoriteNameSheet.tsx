@@ -9,7 +9,7 @@ import { useServerValidatedSubmit } from '@/hooks/use-form-submit';
 
 const SUGGESTED_NAME_KEYS = ['home', 'office', 'school'] as const;
 
-interface FavoriteNameFormProps {
+interface FavoriteNameSheetProps {
   title: string;
   address: string;
   initialLabel?: string;
@@ -19,14 +19,14 @@ interface FavoriteNameFormProps {
   children?: ReactNode;
 }
 
-function FavoriteNameForm({
+export function FavoriteNameSheet({
   title,
   address,
   initialLabel = '',
   onSubmit,
   onClose,
   children,
-}: FavoriteNameFormProps) {
+}: FavoriteNameSheetProps) {
   const { t } = useTranslation();
   const [label, setLabel] = useState(initialLabel);
   const inputRef = useModalFocus();
@@ -51,8 +51,4 @@ function FavoriteNameForm({
       {children}
     </FormSheet>
   );
-}
-
-export function FavoriteNameSheet({ isVisible, ...props }: FavoriteNameFormProps & { isVisible: boolean }) {
-  return isVisible ? <FavoriteNameForm {...props} /> : null;
 }

@@ -25,7 +25,6 @@ export function SaveFavoriteSheet({ place, onSaved, onClose }: SaveFavoriteSheet
 
   return (
     <FavoriteNameSheet
-      isVisible
       title={t('map.favorite.title')}
       address={place.address}
       onSubmit={saveFavorite}

@@ -5,15 +5,15 @@ import { Field } from '@/components/core/Field';
 import { IconButton } from '@/components/core/IconButton';
 import { colors, layout, space } from '@/constants/theme';
 import { MAX_MESSAGE_LENGTH } from '@/domain/chat';
-import { useChatDrafts } from '@/store/chat';
+import { getChatDraftKey } from '@/store/chat';
+import { useTextDraft } from '@/store/text-drafts';
 
 const MIN_INPUT_HEIGHT = 50;
 const MAX_INPUT_HEIGHT = 132;
 
 export function MessageComposer({ tripId, onSend }: { tripId: string; onSend: (text: string) => void }) {
   const { t } = useTranslation();
-  const text = useChatDrafts((drafts) => drafts.textByTripId[tripId] ?? '');
-  const setText = useChatDrafts((drafts) => drafts.setText);
+  const [text, setText] = useTextDraft(getChatDraftKey(tripId));
   const [contentHeight, setContentHeight] = useState(MIN_INPUT_HEIGHT);
   const body = text.trim();
   const isTooLong = body.length > MAX_MESSAGE_LENGTH;
@@ -22,7 +22,7 @@ export function MessageComposer({ tripId, onSend }: { tripId: string; onSend: (t
   function sendText() {
     if (!canSend) return;
     onSend(body);
-    setText(tripId, '');
+    setText(undefined);
   }
 
   /** On the web, Enter sends and Shift+Enter starts a new line. */
@@ -45,7 +45,7 @@ export function MessageComposer({ tripId, onSend }: { tripId: string; onSend: (t
       error={
         isTooLong ? t('chat.tooLong', { length: body.length, maxLength: MAX_MESSAGE_LENGTH }) : undefined
       }
-      onChangeText={(nextText) => setText(tripId, nextText)}
+      onChangeText={setText}
       onKeyPress={handleKeyPress}
       onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
       style={styles.field}

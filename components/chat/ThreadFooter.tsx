@@ -5,7 +5,8 @@ import { layout, space } from '@/constants/theme';
 import type { Role } from '@/domain/enums';
 import { isBeforeBoarding } from '@/domain/trip-state';
 import { useChat } from '@/hooks/messages';
-import { useChatDrafts } from '@/store/chat';
+import { getChatDraftKey } from '@/store/chat';
+import { useHasTextDraft } from '@/store/text-drafts';
 import { MessageComposer } from './MessageComposer';
 import { QuickReplies } from './QuickReplies';
 
@@ -19,7 +20,7 @@ export function ThreadFooter({ tripId, role, onSend }: ThreadFooterProps) {
   const { t } = useTranslation();
   // Unknown while offline, which must not prevent writing.
   const { data: chat } = useChat(tripId);
-  const hasDraft = useChatDrafts((drafts) => tripId in drafts.textByTripId);
+  const hasDraft = useHasTextDraft(getChatDraftKey(tripId));
   if (chat?.isOpen === false) {
     return <Banner tone="neutral" icon="lock-closed" message={t('chat.closed')} style={styles.banner} />;
   }

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/core/Touchable';
 import { colors, space } from '@/constants/theme';
 import type { StatementLine } from '@/domain/contracts/companies';
 import { useFormat } from '@/hooks/use-format';
+import { getQueueOrderPath } from '@/lib/console-paths';
 
 function Caption({ children }: { children: string }) {
   return (
@@ -22,7 +23,7 @@ export const StatementRow = memo(function StatementRow({ line }: { line: Stateme
   const { formatDateTime, formatMoney } = useFormat();
 
   return (
-    <Touchable onPress={() => router.navigate(`/dispatch?order=${line.orderId}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(getQueueOrderPath(line.orderId))} style={styles.row}>
       <Row fill wrap gap="sm" align="flex-start">
         <Column gap="xxs" style={styles.cell}>
           <Text variant="captionStrong">{line.employeeName ?? t('companies.deletedAccount')}</Text>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '@/constants/theme';
+import { MAX_STARS } from '@/domain/feedback';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const STAR_VALUES = [1, 2, 3, 4, 5];
+const STAR_VALUES = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
 interface StarsProps {
   value: number;

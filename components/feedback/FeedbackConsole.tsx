@@ -15,6 +15,7 @@ import { colors } from '@/constants/theme';
 import type { DispatchFeedback, FeedbackQuery } from '@/domain/contracts/feedback';
 import { useFeedbackList } from '@/hooks/feedback';
 import { useFormat } from '@/hooks/use-format';
+import { getQueueOrderPath } from '@/lib/console-paths';
 
 const SUBJECTS = ['trip', 'app'] as const;
 const MAX_LOW_STARS = 2;
@@ -40,7 +41,7 @@ const FeedbackCard = memo(function FeedbackCard({ feedback }: { feedback: Dispat
               variant="secondary"
               icon="receipt"
               label={t('profile.feedback.order', { number: feedback.orderNumber })}
-              onPress={() => router.navigate(`/dispatch?order=${orderId}`)}
+              onPress={() => router.navigate(getQueueOrderPath(orderId))}
             />
           ) : null}
         </>

@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { IconName } from '@/components/core/Icon';
 import type { Tone } from '@/constants/theme';
 import type { NoticeKind } from '@/domain/contracts/notices';
+import { getQueueOrderPath } from '@/lib/console-paths';
 import { preventPhoneWrapping } from '@/lib/phone-text';
 import type { PushMessage } from '@/lib/push-channel';
 import { useSession } from '@/store/session';
@@ -42,7 +43,7 @@ function getNoticeHref({ orderId, routeRequestId }: PushMessage): Href {
   const role = useSession.getState().profile?.role;
   // A driver's notice may be about a trip that they no longer have.
   if (role === 'driver') return '/driver';
-  if (role === 'dispatcher') return orderId ? `/dispatch?order=${orderId}` : '/dispatch/routes';
+  if (role === 'dispatcher') return orderId ? getQueueOrderPath(orderId) : '/dispatch/routes';
   if (orderId) return `/orders/${orderId}`;
   return routeRequestId ? `/routes/${routeRequestId}` : '/rentals';
 }

@@ -54,7 +54,6 @@ function FavoriteRow({ favorite }: { favorite: Favorite }) {
       />
       {action === 'rename' && (
         <FavoriteNameSheet
-          isVisible
           title={t('profile.favorites.renameTitle')}
           address={address}
           initialLabel={label}

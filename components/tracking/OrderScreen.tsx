@@ -17,7 +17,7 @@ import { TripRating } from '@/components/trips/TripRating';
 import type { Order } from '@/domain/contracts/order';
 import { isOrderOpen } from '@/domain/order-state';
 import { useOrder } from '@/hooks/orders';
-import { hasErrorCode } from '@/lib/api-error';
+import { isMissingResourceError } from '@/lib/api-error';
 import { OpenOrderActions } from './OpenOrderActions';
 import { OrderAlerts } from './OrderAlerts';
 import { OrderCars } from './OrderCars';
@@ -78,7 +78,6 @@ export function OrderScreen({ orderId }: { orderId: string }) {
   // The key discards the map and the selected car when the route moves to another order.
   if (query.data) return <OrderDetails key={orderId} order={query.data} />;
 
-  const isMissing = hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'validation_failed');
   return (
     <Screen
       header={
@@ -89,7 +88,7 @@ export function OrderScreen({ orderId }: { orderId: string }) {
         />
       }
     >
-      {isMissing ? (
+      {isMissingResourceError(query.error) ? (
         <EmptyState
           icon="receipt"
           title={t('tracking.missing.title')}

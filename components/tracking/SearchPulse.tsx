@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, StyleSheet } from 'react-native';
+import { HAS_NATIVE_DRIVER } from '@/components/core/use-entrance';
 import { radii } from '@/constants/theme';
 
 const PULSE_DURATION_MS = 1800;
@@ -15,7 +16,7 @@ export function SearchPulse({ color }: { color: string }) {
         toValue: 1,
         duration: PULSE_DURATION_MS,
         easing: Easing.out(Easing.quad),
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: HAS_NATIVE_DRIVER,
       }),
     );
     void AccessibilityInfo.isReduceMotionEnabled().then(

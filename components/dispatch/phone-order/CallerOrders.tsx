@@ -12,15 +12,12 @@ import type { Order } from '@/domain/contracts/order';
 import { getPickupAt } from '@/domain/schedule';
 import { isTripActive, isTripOpen } from '@/domain/trip-state';
 import { useFormat } from '@/hooks/use-format';
+import { getQueueOrderPath } from '@/lib/console-paths';
 import { joinDetails } from '@/lib/text';
 import { CarLocation } from '../CarLocation';
 import { CarPlateRow } from '../CarPlateRow';
 import { describeClass } from '../order-text';
 import { OrderProgressBadge } from '../OrderProgressBadge';
-
-export function openOrderInQueue(orderId: string): void {
-  router.navigate({ pathname: '/dispatch', params: { order: orderId } });
-}
 
 function CallerOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -54,7 +51,7 @@ function CallerOrderCard({ order }: { order: Order }) {
         size="small"
         variant="secondary"
         label={t('dispatch.phoneOrder.openInQueue')}
-        onPress={() => openOrderInQueue(order.id)}
+        onPress={() => router.navigate(getQueueOrderPath(order.id))}
       />
     </Card>
   );

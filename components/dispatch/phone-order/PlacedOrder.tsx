@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/core/Button';
@@ -7,10 +8,10 @@ import { ScrollArea } from '@/components/core/ScrollArea';
 import { Column } from '@/components/core/Stack';
 import type { Order } from '@/domain/contracts/order';
 import { useFormat } from '@/hooks/use-format';
+import { getQueueOrderPath } from '@/lib/console-paths';
 import { formatPhone } from '@/lib/phone-text';
 import { DetailRow } from '../DetailRow';
 import { describeClass } from '../order-text';
-import { openOrderInQueue } from './CallerOrders';
 
 interface PlacedOrderProps {
   order: Order;
@@ -25,7 +26,7 @@ export function PlacedOrder({ order, phone, onEndCall, onAnotherOrder }: PlacedO
   const { formatDateTime, formatMoney } = useFormat();
 
   function continueInQueue() {
-    openOrderInQueue(order.id);
+    router.navigate(getQueueOrderPath(order.id));
     onEndCall();
   }
 

@@ -14,6 +14,7 @@ import { WishList } from '@/components/wishes/WishList';
 import { colors } from '@/constants/theme';
 import type { RouteRequest } from '@/domain/contracts/regular-routes';
 import { useFormat } from '@/hooks/use-format';
+import { getQueueOrderPath } from '@/lib/console-paths';
 import { PauseBanner } from '../PauseBanner';
 import { RideList } from '../RideList';
 import { RouteActions } from '../RouteActions';
@@ -43,7 +44,7 @@ function RouteActionSheet({
 
   function openOrder(orderId: string) {
     onClose();
-    router.navigate(`/dispatch?order=${orderId}`);
+    router.navigate(getQueueOrderPath(orderId));
   }
 
   switch (action) {
