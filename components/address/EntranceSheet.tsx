@@ -28,7 +28,7 @@ export function EntranceSheet({ place, onSave, onClose }: EntranceSheetProps) {
       title={t('map.entranceTitle')}
       subtitle={place.address}
       onClose={onClose}
-      footer={<Button label={t('kit.done')} onPress={saveEntrance} />}
+      footer={<Button label={t('common.done')} onPress={saveEntrance} />}
     >
       <EntranceField
         ref={inputRef}

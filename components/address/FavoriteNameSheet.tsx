@@ -33,7 +33,7 @@ export function FavoriteNameSheet({
   const form = useServerValidatedSubmit({ label }, () => onSubmit(label.trim()).then(onClose));
 
   return (
-    <FormSheet form={form} title={title} subtitle={address} submitLabel={t('kit.save')} onClose={onClose}>
+    <FormSheet form={form} title={title} subtitle={address} submitLabel={t('common.save')} onClose={onClose}>
       <Field
         label={t('map.favorite.name')}
         value={label}

@@ -42,7 +42,7 @@ export function TerminalStep({ airport, onSelect, onBack }: TerminalStepProps) {
       header={<Header title={t('map.terminal.title')} subtitle={airport.label} onBack={onBack} />}
       footer={
         (terminals.length === 0 || name !== '') && (
-          <Button label={t('kit.done')} onPress={selectTypedTerminal} />
+          <Button label={t('common.done')} onPress={selectTypedTerminal} />
         )
       }
     >

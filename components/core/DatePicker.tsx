@@ -36,8 +36,8 @@ export function DatePicker({ today, firstDate = today, dayCount, ...props }: Dat
 
   const options = useMemo(() => {
     function formatDayName(date: string): string {
-      if (date === today) return t('kit.today');
-      if (date === addCalendarDays(today, 1)) return t('kit.tomorrow');
+      if (date === today) return t('common.today');
+      if (date === addCalendarDays(today, 1)) return t('common.tomorrow');
       return t(`catalog.weekdayShort.${WEEKDAY_KEYS[getIsoWeekday(date) - 1] ?? '1'}`);
     }
 

@@ -103,7 +103,7 @@ export function Select<Value extends string | number>({
         title={label}
         scroll={false}
         onClose={closePicker}
-        footer={<Button label={t('kit.done')} onPress={closePicker} />}
+        footer={<Button label={t('common.done')} onPress={closePicker} />}
       >
         {picker}
       </Sheet>

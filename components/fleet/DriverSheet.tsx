@@ -50,7 +50,7 @@ export function DriverSheet({ driver, onClose }: { driver?: Driver; onClose: () 
       hasChanges={form.hasChanges}
       title={t(driver ? 'fleet.drivers.edit' : 'fleet.drivers.add')}
       subtitle={t('fleet.drivers.hint')}
-      submitLabel={t('kit.save')}
+      submitLabel={t('common.save')}
       onClose={onClose}
     >
       <ContactNameField label={t('fleet.name')} {...form.getFieldProps('name')} />

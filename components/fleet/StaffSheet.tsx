@@ -33,7 +33,7 @@ export function StaffSheet({ group, member, onClose }: StaffSheetProps) {
       hasChanges={form.hasChanges}
       title={t(`fleet.${group}.${member ? 'edit' : 'add'}`)}
       subtitle={t(`fleet.${group}.hint`)}
-      submitLabel={t('kit.save')}
+      submitLabel={t('common.save')}
       onClose={onClose}
     >
       <ContactNameField label={t('fleet.name')} {...form.getFieldProps('name')} />

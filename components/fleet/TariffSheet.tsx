@@ -65,7 +65,7 @@ export function TariffSheet({ tariff, onClose }: { tariff: Tariff; onClose: () =
       hasChanges={Object.keys(typedTexts).length > 0}
       title={t('fleet.tariffs.title', { name: t(`catalog.class.${tariff.class}`) })}
       subtitle={t('fleet.tariffs.rules.bookedOrders')}
-      submitLabel={t('kit.save')}
+      submitLabel={t('common.save')}
       onClose={onClose}
     >
       <Row wrap align="flex-start">

@@ -76,7 +76,12 @@ function OpenWishesSheet({
   const footer = (
     <>
       {save.error ? <Banner tone="danger" message={getErrorText(save.error)} /> : null}
-      <Button label={t('kit.save')} detail={getTotalText()} loading={save.isPending} onPress={handleSubmit} />
+      <Button
+        label={t('common.save')}
+        detail={getTotalText()}
+        loading={save.isPending}
+        onPress={handleSubmit}
+      />
     </>
   );
 

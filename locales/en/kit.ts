@@ -2,8 +2,6 @@ export const kit = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
-  done: 'Done',
-  save: 'Save',
   choose: 'Choose',
   loading: 'Loading',
   tryAgain: 'Try again',
@@ -17,8 +15,6 @@ export const kit = {
   stars_other: '{{count}} stars',
   hour: 'Hour',
   minute: 'Minute',
-  today: 'Today',
-  tomorrow: 'Tomorrow',
   months: {
     jan: 'January',
     feb: 'February',

@@ -2,8 +2,6 @@ export const kit = {
   back: 'Назад',
   close: 'Закрыть',
   cancel: 'Отмена',
-  done: 'Готово',
-  save: 'Сохранить',
   choose: 'Выберите',
   loading: 'Загрузка',
   tryAgain: 'Повторить',
@@ -19,8 +17,6 @@ export const kit = {
   stars_other: '{{count}} звезды',
   hour: 'Часы',
   minute: 'Минуты',
-  today: 'Сегодня',
-  tomorrow: 'Завтра',
   months: {
     jan: 'января',
     feb: 'февраля',

@@ -68,7 +68,7 @@ test('wishes sheet', async ({ openBuilder, server, t }) => {
   await page.getByLabel(t('wishes.nanny.numberedChildName', { number: 1 })).fill('Александра');
   await page.getByLabel(t('wishes.nanny.age'), { exact: true }).last().selectOption('10');
   await page.getByLabel(t('wishes.nanny.guardianPhone')).fill('8 916');
-  await pressButton(page, t('kit.save'));
+  await pressButton(page, t('common.save'));
   await captureScreen(page, 'wishes-children-errors');
 
   for (const code of [

@@ -55,7 +55,7 @@ export function AmendSheet({ order, onClose }: OrderActionProps) {
       form={form}
       hasChanges={Object.values(amendment).some((value) => value !== undefined)}
       title={t('dispatch.amend.title', { number: order.number })}
-      submitLabel={t('kit.save')}
+      submitLabel={t('common.save')}
       onClose={onClose}
     >
       <RouteSection

@@ -32,7 +32,7 @@ export function AutoAssignSheet({
     <FormSheet
       form={form}
       title={t('dispatch.autoAssign.title')}
-      submitLabel={t('kit.save')}
+      submitLabel={t('common.save')}
       onClose={onClose}
     >
       <Switch

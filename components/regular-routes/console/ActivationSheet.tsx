@@ -49,7 +49,7 @@ export function ActivationSheet({ route, onClose }: { route: RouteRequest; onClo
       form={form}
       title={t('routes.number', { number: route.number })}
       subtitle={route.passenger.name}
-      submitLabel={t(isNew ? 'routes.console.activate' : 'kit.save')}
+      submitLabel={t(isNew ? 'routes.console.activate' : 'common.save')}
       onClose={onClose}
     >
       <Section title={t('routes.console.driver')}>
