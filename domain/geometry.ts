@@ -17,9 +17,18 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+export function interpolatePoint(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
+  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
+}
+
 /** Degrees clockwise from north, in a planar approximation that suits short distances. */
 export function getBearing(from: Coordinates, to: Coordinates): number {
-  const eastOffset = (to.lng - from.lng) * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  const eastOffset = (to.lng - from.lng) * getLongitudeScale(from.lat);
   return (Math.atan2(eastOffset, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
 }
 

@@ -1,5 +1,5 @@
-import { getBearing, getDistanceKm, type Coordinates } from '@/domain/geometry';
-import { getTurnAngle, interpolatePoint } from './map-geometry';
+import { getBearing, getDistanceKm, interpolatePoint, type Coordinates } from '@/domain/geometry';
+import { getTurnAngle } from './map-geometry';
 import type { MapCar } from './map-props';
 
 export const TURN_DURATION_MS = 700;

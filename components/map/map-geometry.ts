@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/domain/geometry';
+import { getLongitudeScale, interpolatePoint, type Coordinates } from '@/domain/geometry';
 import type { MapBounds } from './map-props';
 
 /** Moscow within the Garden Ring. */
@@ -24,15 +24,6 @@ export function getBounds(points: readonly Coordinates[]): MapBounds {
 
 export function getBoundsCenter(bounds: MapBounds): Coordinates {
   return { lat: (bounds.south + bounds.north) / 2, lng: (bounds.west + bounds.east) / 2 };
-}
-
-/** The length of a degree of longitude at `lat`, relative to a degree of latitude. */
-export function getLongitudeScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
-}
-
-export function interpolatePoint(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
-  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
 }
 
 /** The signed shortest turn between two headings, from -180 to 180 degrees. */

@@ -2,9 +2,10 @@ import { io } from 'socket.io-client';
 import type { DevSession } from '@/dev/server/dev-sessions';
 import type { DriverTrip } from '@/domain/contracts/driver';
 import type { LocationReport } from '@/domain/contracts/positions';
-import { getDistanceKm, type Coordinates } from '@/domain/geometry';
+import { getDistanceKm, interpolatePoint, type Coordinates } from '@/domain/geometry';
 import { getMinutesBetween } from '@/domain/moscow-time';
 import { getNextDriverState, isTripActive } from '@/domain/trip-state';
+import { findWish } from '@/domain/wishes';
 
 // Far faster than a real car, so that a ride to the airport takes under three minutes.
 // The longest step is one that the server's position filter still accepts every two seconds.
@@ -15,12 +16,11 @@ const DEPARTURE_LEAD_MINUTES = 20;
 const BOARDING_MINUTES = 0.2;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 
-function stepToward(from: Coordinates, to: Coordinates): Coordinates {
+function getNextPosition(from: Coordinates, to: Coordinates): Coordinates {
   const distanceKm = getDistanceKm(from, to);
   const stepKm = Math.min(MAX_STEP_KM, Math.max(MIN_STEP_KM, distanceKm / SLOWDOWN_STEP_COUNT));
   if (distanceKm <= stepKm) return { lat: to.lat, lng: to.lng };
-  const fraction = stepKm / distanceKm;
-  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
+  return interpolatePoint(from, to, stepKm / distanceKm);
 }
 
 function getTarget({ state, order }: DriverTrip): Coordinates {
@@ -56,7 +56,7 @@ export async function connectSimulatedDriver(
   async function advanceTrip(trip: DriverTrip): Promise<void> {
     const params = { id: trip.id };
     const state = getNextDriverState(trip.state);
-    const nannyWish = trip.order.wishes.find((wish) => wish.code === 'nanny');
+    const nannyWish = findWish(trip.order.wishes, 'nanny');
     if (state === 'done' && nannyWish) {
       const recipientName = nannyWish.guardianName ?? 'Родитель';
       await api.request('POST /trips/:id/handover', {
@@ -71,7 +71,7 @@ export async function connectSimulatedDriver(
     const trips = await api.request('GET /driver/trips');
     const activeTrip = trips.find(({ state }) => isTripActive(state));
     const assignedTrips = trips.filter(({ state }) => state === 'assigned');
-    if (activeTrip) position = stepToward(position, getTarget(activeTrip));
+    if (activeTrip) position = getNextPosition(position, getTarget(activeTrip));
     const report: LocationReport = {
       ...position,
       tripId: activeTrip?.id ?? null,

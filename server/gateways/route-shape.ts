@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/domain/geometry';
+import { getLongitudeScale, type Coordinates } from '@/domain/geometry';
 
 const POLYLINE_SCALE = 1e6;
 const MAX_POINT_COUNT = 300;
@@ -28,7 +28,7 @@ export function decodeShape(shape: string): Coordinates[] {
 
 /** Planar distance from `point` to the segment, in degrees of latitude. */
 function getSegmentDistance(point: Coordinates, start: Coordinates, end: Coordinates): number {
-  const lngScale = Math.cos((start.lat * Math.PI) / 180);
+  const lngScale = getLongitudeScale(start.lat);
   const [x, y] = [(point.lng - start.lng) * lngScale, point.lat - start.lat];
   const [endX, endY] = [(end.lng - start.lng) * lngScale, end.lat - start.lat];
   const fraction = Math.max(0, Math.min(1, (x * endX + y * endY) / (endX ** 2 + endY ** 2) || 0));

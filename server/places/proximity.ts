@@ -1,4 +1,4 @@
-import { getDistanceKm, type Coordinates } from '@/domain/geometry';
+import { getDistanceKm, getLongitudeScale, type Coordinates } from '@/domain/geometry';
 import { BUNDLED_TOWNS } from './gazetteer';
 import { createSpatialGrid } from './spatial-grid';
 
@@ -22,7 +22,7 @@ export function createTownFinder<Town extends Coordinates & { population?: numbe
   for (const town of towns) {
     const radiusKm = estimateRadiusKm(town.population ?? 0);
     const latSpan = (radiusKm + OUTSKIRTS_KM) / KM_PER_DEGREE;
-    const lngSpan = latSpan / Math.max(0.1, Math.cos((town.lat * Math.PI) / 180));
+    const lngSpan = latSpan / Math.max(0.1, getLongitudeScale(town.lat));
     const corners = [-1, 1].map((sign) => ({
       lat: town.lat + sign * latSpan,
       lng: town.lng + sign * lngSpan,

@@ -1,5 +1,5 @@
-import type { Coordinates } from '@/domain/geometry';
-import { getBoundsCenter, getLongitudeScale } from '@/components/map/map-geometry';
+import { getLongitudeScale, type Coordinates } from '@/domain/geometry';
+import { getBoundsCenter } from '@/components/map/map-geometry';
 import type { MapCanvasProps } from '@/components/map/map-props';
 import { getSketchDetailZoom } from '@/components/map/sketch/sketch-style';
 
