@@ -17,12 +17,14 @@ export const ORDER_STATES = [
   'cancelled',
 ] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
+export const FINISHED_ORDER_STATES: readonly OrderState[] = ['completed', 'cancelled'];
 
 export const DRIVER_TRIP_STATES = ['en_route', 'arrived', 'on_trip', 'done'] as const;
 export type DriverTripState = (typeof DRIVER_TRIP_STATES)[number];
 
 export const TRIP_STATES = ['searching', 'assigned', ...DRIVER_TRIP_STATES, 'cancelled'] as const;
 export type TripState = (typeof TRIP_STATES)[number];
+export const FINISHED_TRIP_STATES: readonly TripState[] = ['done', 'cancelled'];
 
 export const WISH_CODES = [
   'child_seat',

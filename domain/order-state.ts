@@ -1,5 +1,6 @@
 import type { WishRequest } from './contracts/wish';
 import {
+  FINISHED_ORDER_STATES,
   REVIEW_REASONS,
   type OrderState,
   type PaymentKind,
@@ -55,7 +56,7 @@ export function deriveOrderState(trips: Trips, isAwaitingApproval: boolean): Ord
 }
 
 export function isOrderOpen(state: OrderState): boolean {
-  return state !== 'completed' && state !== 'cancelled';
+  return !FINISHED_ORDER_STATES.includes(state);
 }
 
 export function canEditWishes(trips: Trips): boolean {

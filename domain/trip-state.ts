@@ -1,5 +1,5 @@
 import type { Trip } from './contracts/order';
-import type { DriverTripState, TripState } from './enums';
+import { FINISHED_TRIP_STATES, type DriverTripState, type TripState } from './enums';
 import { getMinutesBetween, toEpochMs, type Instant } from './moscow-time';
 
 /** How long after a trip ends its driver, and holders of its tracking link, keep access. */
@@ -22,7 +22,7 @@ export function isTripActive(state: TripState): boolean {
 }
 
 export function isTripOpen(state: TripState): boolean {
-  return state !== 'done' && state !== 'cancelled';
+  return !FINISHED_TRIP_STATES.includes(state);
 }
 
 /** True until the car sets off. */

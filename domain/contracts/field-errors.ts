@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { FIELD_ERROR_CODES, type FieldErrorCode, type FieldErrors } from '../errors';
+import { createValidationError, FIELD_ERROR_CODES, type FieldErrorCode, type FieldErrors } from '../errors';
 
 const MAX_REPORTED_FIELDS = 30;
 
@@ -29,4 +29,11 @@ export function validateInput<Schema extends z.ZodType>(
     fields[issue.path.join('.') || 'body'] ??= getFieldErrorCode(issue);
   }
   return { success: false, fields };
+}
+
+/** Like `validateInput`, but throws a `validation_failed` error. */
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = validateInput(schema, input);
+  if (!result.success) throw createValidationError(result.fields);
+  return result.data;
 }

@@ -1,4 +1,5 @@
 import type { NotNull } from 'kysely';
+import { FINISHED_TRIP_STATES } from '@/domain/enums';
 import type { FreeDriver } from '@/domain/matching';
 import { getMinutesBetween } from '@/domain/moscow-time';
 import type { ServerContext } from '@/server/context';
@@ -16,7 +17,7 @@ export async function listFreeDrivers(context: ServerContext): Promise<(FreeDriv
     .distinctOn('driverId')
     .select(['driverId', 'plannedStart as start', 'originPlace'])
     .where('driverId', 'is not', null)
-    .where('trips.state', 'not in', ['done', 'cancelled'])
+    .where('trips.state', 'not in', FINISHED_TRIP_STATES)
     .orderBy('driverId')
     .orderBy('plannedStart')
     .$narrowType<{ start: NotNull }>()

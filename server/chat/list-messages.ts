@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { MessagePage } from '@/domain/contracts/messages';
 import type { ServerContext } from '@/server/context';
 import type { Executor } from '@/server/db/connection';
-import { createPage, parseCursor } from '@/server/db/pagination';
+import { createPage, parseCursor, type PageQuery } from '@/server/db/pagination';
 import type { SessionUser } from '@/server/sessions/session-store';
 import { loadThread } from './thread-access';
 
@@ -21,7 +21,7 @@ export async function listMessages(
   context: ServerContext,
   user: SessionUser,
   tripId: string,
-  page: { cursor?: string; limit: number },
+  page: PageQuery,
 ): Promise<MessagePage> {
   await loadThread(context, user, tripId);
   const cursor = parseCursor(page.cursor, cursorSchema);

@@ -1,3 +1,4 @@
+import { FINISHED_ORDER_STATES } from '@/domain/enums';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/transaction';
 import { notifyCompanyUnavailable } from '@/server/notices/company-notices';
@@ -18,7 +19,7 @@ export async function publishAvailabilityChange(
     .selectFrom('orders')
     .select('id')
     .where((eb) => eb('profileId', '=', eb.fn.any(eb.val(profileIds))))
-    .where('state', 'not in', ['completed', 'cancelled'])
+    .where('state', 'not in', FINISHED_ORDER_STATES)
     .where('companyId', '=', companyId)
     .execute();
   const orders = await loadOrdersByIds(

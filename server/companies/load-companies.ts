@@ -4,10 +4,11 @@ import { normalizeCompanyCode } from '@/domain/company-code';
 import type { Company, CompanySearchQuery } from '@/domain/contracts/companies';
 import { idSchema } from '@/domain/contracts/primitives';
 import { createNotFoundError } from '@/domain/errors';
-import { getMoscowMonth, getMoscowMonthRange } from '@/domain/moscow-time';
+import { getMoscowMonth } from '@/domain/moscow-time';
 import { normalizeAccountPhone } from '@/domain/phone';
 import type { Executor } from '@/server/db/connection';
 import { createPage, parseCursor } from '@/server/db/pagination';
+import { selectCompanySpend } from './company-spend';
 
 const foldedName = sql`fold_case(name)`;
 
@@ -22,15 +23,14 @@ function isAfterCursor(table: 'companies' | 'profiles', cursor: string | undefin
   return sql<boolean>`(${foldedName}, id) > (SELECT ${foldedName}, id FROM ${sql.table(table)} WHERE id = ${sortKey[0]})`;
 }
 
-function selectCompanies({ db }: Executor, now: Date) {
-  const { start, end } = getMoscowMonthRange(getMoscowMonth(now));
-  return db
+function selectCompanies(executor: Executor, now: Date) {
+  const monthSpend = selectCompanySpend(executor, sql.ref<string>('companies.id'), getMoscowMonth(now));
+  return executor.db
     .selectFrom('companies')
     .selectAll()
     .select([
       sql<number>`(SELECT count(*) FROM profiles WHERE company_id = companies.id)`.as('memberCount'),
-      sql<number>`(SELECT coalesce(sum(total), 0) FROM orders
-        WHERE company_id = companies.id AND pickup_at >= ${start} AND pickup_at < ${end})`.as('monthSpend'),
+      monthSpend.$asScalar().$notNull().as('monthSpend'),
     ]);
 }
 

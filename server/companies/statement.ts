@@ -5,10 +5,9 @@ import { instantSchema } from '@/domain/contracts/primitives';
 import { createNotFoundError } from '@/domain/errors';
 import { getMoscowMonthRange } from '@/domain/moscow-time';
 import type { Executor } from '@/server/db/connection';
-import { createPage, parseCursor } from '@/server/db/pagination';
+import { createPage, cursorIntegerSchema, parseCursor, type PageQuery } from '@/server/db/pagination';
 
-const integerSchema = z.coerce.number().pipe(z.int32());
-const sortKeySchema = z.tuple([instantSchema, integerSchema, integerSchema]);
+const sortKeySchema = z.tuple([instantSchema, cursorIntegerSchema, cursorIntegerSchema]);
 
 /** Every car that the company pays for, by the Moscow month of its pickup. */
 function selectMonthTrips({ db }: Executor, companyId: string, month: string) {
@@ -72,7 +71,7 @@ export async function getStatement(
   executor: Executor,
   companyId: string,
   month: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Statement> {
   let linesQuery = selectLines(executor, companyId, month).limit(limit + 1);
   const sortKey = parseCursor(cursor, sortKeySchema);

@@ -1,5 +1,13 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createValidationError } from '@/domain/errors';
+
+export interface PageQuery {
+  cursor?: string;
+  limit: number;
+}
+
+/** A sort key element that is compared with a PostgreSQL `integer` column. */
+export const cursorIntegerSchema = z.coerce.number().pipe(z.int32());
 
 const SEPARATOR = '_';
 

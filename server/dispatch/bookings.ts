@@ -1,5 +1,6 @@
 import type { NotNull } from 'kysely';
 import type { Booking } from '@/domain/contracts/dispatch-order';
+import { FINISHED_TRIP_STATES } from '@/domain/enums';
 import { DomainError } from '@/domain/errors';
 import { findOverlappingRideDate, isDatePaused, isRideInFuture } from '@/domain/regular-route';
 import { doPeriodsOverlap, type Period } from '@/domain/schedule';
@@ -39,7 +40,7 @@ export function loadBookings({ db }: Executor, { column, id }: AssigneeFilter): 
     ])
     .select(({ ref }) => ref(column).as('assigneeId'))
     .where((eb) => (id ? eb(column, '=', id) : eb(column, 'is not', null)))
-    .where('trips.state', 'not in', ['done', 'cancelled'])
+    .where('trips.state', 'not in', FINISHED_TRIP_STATES)
     .orderBy('plannedStart')
     .$narrowType<{ assigneeId: NotNull; start: NotNull; end: NotNull }>()
     .execute();

@@ -1,9 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context, Hono } from 'hono';
-import type { z } from 'zod';
 import type { Endpoint } from '@/domain/contracts/endpoint';
-import { validateInput } from '@/domain/contracts/field-errors';
-import { createValidationError } from '@/domain/errors';
+import { parseInput } from '@/domain/contracts/field-errors';
 import type { ServerContext } from '@/server/context';
 import { handlerTable } from '@/server/handler-table';
 import { createAccessCheck, type Caller } from './access';
@@ -19,21 +17,15 @@ export interface HttpEnvironment {
 
 type UntypedHandler = (context: ServerContext, request: object) => unknown;
 
-function parsePart(schema: z.ZodType, input: unknown): unknown {
-  const result = validateInput(schema, input);
-  if (!result.success) throw createValidationError(result.fields);
-  return result.data;
-}
-
 async function parseRequest(
   { params, query, headers, body }: Endpoint,
   { req, env }: Context<HttpEnvironment>,
 ) {
   return {
-    params: params && parsePart(params, req.param()),
-    query: query && parsePart(query, req.query()),
-    body: body && parsePart(body, await readJsonBody(env.incoming)),
-    headers: headers && parsePart(headers, env.incoming.headers),
+    params: params && parseInput(params, req.param()),
+    query: query && parseInput(query, req.query()),
+    body: body && parseInput(body, await readJsonBody(env.incoming)),
+    headers: headers && parseInput(headers, env.incoming.headers),
   };
 }
 

@@ -1,7 +1,7 @@
 import { Gauge, Histogram, register as processRegistry, Registry } from 'prom-client';
 import { createNotFoundError } from '@/domain/errors';
 import type { ServerContext } from '@/server/context';
-import { hashToken, parseBearerToken } from '@/server/sessions/session-token';
+import { matchesSecret, parseBearerToken } from '@/server/sessions/session-token';
 import { createResponse } from './responses';
 
 export interface Metrics {
@@ -56,8 +56,7 @@ export function createMetrics({ config, pool, bus }: ServerContext): Metrics {
     },
     async serveScrape(authorizationHeader) {
       const token = parseBearerToken(authorizationHeader);
-      // Comparing hashes keeps the comparison time independent of the secret.
-      if (!token || !config.metricsToken || hashToken(token) !== hashToken(config.metricsToken))
+      if (!token || !config.metricsToken || !matchesSecret(token, config.metricsToken))
         throw createNotFoundError('Route');
       await updateGauges();
       const text = await Registry.merge([processRegistry, registry]).metrics();

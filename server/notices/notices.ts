@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ServerContext } from '@/server/context';
 import type { Executor } from '@/server/db/connection';
-import { createPage, parseCursor } from '@/server/db/pagination';
+import { createPage, parseCursor, type PageQuery } from '@/server/db/pagination';
 
 /** The badge shows `99+`, so counting further is wasted work. */
 const MAX_UNREAD_COUNT = 100;
@@ -19,11 +19,7 @@ export const NOTICE_COLUMNS = [
 
 const cursorSchema = z.tuple([z.coerce.number().int()]);
 
-export async function listNotices(
-  { db }: Executor,
-  profileId: string,
-  page: { cursor?: string; limit: number },
-) {
+export async function listNotices({ db }: Executor, profileId: string, page: PageQuery) {
   const cursor = parseCursor(page.cursor, cursorSchema);
   let query = db.selectFrom('notices').select(NOTICE_COLUMNS).where('profileId', '=', profileId);
   if (cursor) query = query.where('id', '<', cursor[0]);

@@ -1,8 +1,8 @@
 import { DomainError } from '@/domain/errors';
 import { subtractMoney } from '@/domain/money';
-import { getMoscowMonth, getMoscowMonthRange } from '@/domain/moscow-time';
+import { getMoscowMonth } from '@/domain/moscow-time';
 import { getPickupAt } from '@/domain/schedule';
-import type { Executor } from '@/server/db/connection';
+import { selectCompanySpend } from '@/server/companies/company-spend';
 import type { Transaction } from '@/server/db/transaction';
 import type { OrderRecord } from './order-record';
 
@@ -10,24 +10,6 @@ type BilledOrder = Pick<OrderRecord, 'id' | 'total' | 'scheduledAt' | 'createdAt
 
 export function getBillingMonth(order: BilledOrder): string {
   return getMoscowMonth(getPickupAt(order));
-}
-
-/** Finished fares plus open estimates with a pickup in the Moscow `month` (`YYYY-MM`). */
-export async function getCompanySpend(
-  { db }: Executor,
-  companyId: string,
-  month: string,
-  excludedOrderId?: string,
-): Promise<number> {
-  const { start, end } = getMoscowMonthRange(month);
-  let query = db
-    .selectFrom('orders')
-    .select(({ fn }) => fn.sum<number | null>('total').as('spend'))
-    .where('companyId', '=', companyId)
-    .where('pickupAt', '>=', start.toISOString())
-    .where('pickupAt', '<', end.toISOString());
-  if (excludedOrderId) query = query.where('id', '<>', excludedOrderId);
-  return (await query.executeTakeFirstOrThrow()).spend ?? 0;
 }
 
 /** Throws unless the company can pay for `order`. The row lock serializes colleagues' orders until commit. */
@@ -46,10 +28,10 @@ export async function assertCompanyCanPay(
   if (company.monthlyLimit === null) return;
 
   const month = getBillingMonth(order);
-  const remaining = Math.max(
-    0,
-    subtractMoney(company.monthlyLimit, await getCompanySpend(tx, companyId, month, order.id)),
-  );
+  const { spend } = await selectCompanySpend(tx, companyId, month)
+    .where('id', '<>', order.id)
+    .executeTakeFirstOrThrow();
+  const remaining = Math.max(0, subtractMoney(company.monthlyLimit, spend));
   if (order.total > remaining) {
     throw new DomainError(
       'corporate_limit_exceeded',

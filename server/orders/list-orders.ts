@@ -3,10 +3,10 @@ import type { OrderSummary } from '@/domain/contracts/order';
 import type { OrderListQuery } from '@/domain/contracts/orders';
 import { instantSchema } from '@/domain/contracts/primitives';
 import type { Executor } from '@/server/db/connection';
-import { createPage, parseCursor } from '@/server/db/pagination';
+import { createPage, cursorIntegerSchema, parseCursor } from '@/server/db/pagination';
 import { SerializedJson } from '@/server/http/serialized-json';
 
-const sortKeySchema = z.tuple([z.coerce.number().pipe(z.int32()), instantSchema]);
+const sortKeySchema = z.tuple([cursorIntegerSchema, instantSchema]);
 
 /** `afterCursor` compares with the cursor's order number ($4) and pickup time ($5). */
 const SCOPES: Record<OrderListQuery['scope'], { filter: string; afterCursor: string; orderBy: string }> = {

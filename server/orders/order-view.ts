@@ -1,8 +1,8 @@
 import type { Order, Trip } from '@/domain/contracts/order';
-import { getEtaMinutes } from '@/domain/eta';
 import { isOrderOpen } from '@/domain/order-state';
 import { isPostTripAccessExpired } from '@/domain/trip-state';
 import type { ServerContext } from '@/server/context';
+import { getTripPositionFields } from '@/server/positions/trip-position';
 import {
   getRequestedDriverId,
   getTrackingUrl,
@@ -12,7 +12,6 @@ import {
 } from './order-record';
 
 export function toTripView(context: ServerContext, order: OrderRecord, trip: TripRecord): Trip {
-  const position = context.positions.getTripPosition(trip);
   return {
     id: trip.id,
     orderId: trip.orderId,
@@ -27,11 +26,7 @@ export function toTripView(context: ServerContext, order: OrderRecord, trip: Tri
     car: trip.car,
     plate: trip.plate,
     nanny: trip.nanny,
-    driverLat: position?.lat ?? null,
-    driverLng: position?.lng ?? null,
-    heading: position?.heading ?? null,
-    positionAt: position?.positionAt ?? null,
-    etaMin: position ? getEtaMinutes(order, trip.state, position) : null,
+    ...getTripPositionFields(context.positions, order, trip),
     confirmedWishIds: trip.confirmedWishIds,
     handover: trip.handover,
     cancellation: trip.cancellation,

@@ -1,4 +1,5 @@
 import type { DeletionPreview } from '@/domain/contracts/profile';
+import { FINISHED_ORDER_STATES } from '@/domain/enums';
 import { DomainError } from '@/domain/errors';
 import type { ServerContext } from '@/server/context';
 import type { Executor } from '@/server/db/connection';
@@ -16,7 +17,7 @@ function selectOpenOrders({ db }: Executor, profileId: string) {
     .selectFrom('orders')
     .select(['id', 'state'])
     .where('profileId', '=', profileId)
-    .where('state', 'not in', ['completed', 'cancelled'])
+    .where('state', 'not in', FINISHED_ORDER_STATES)
     .orderBy('number');
 }
 

@@ -1,6 +1,5 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import type { z } from 'zod';
-import { validateInput } from '@/domain/contracts/field-errors';
+import { parseInput } from '@/domain/contracts/field-errors';
 import { messageRequestSchema } from '@/domain/contracts/messages';
 import { locationReportSchema } from '@/domain/contracts/positions';
 import {
@@ -9,7 +8,7 @@ import {
   type ClientEventName,
   type ClientRequests,
 } from '@/domain/contracts/socket-events';
-import { createNotFoundError, createValidationError, DomainError } from '@/domain/errors';
+import { createNotFoundError, DomainError } from '@/domain/errors';
 import { sendMessage } from '@/server/chat/send-message';
 import type { ServerContext } from '@/server/context';
 import { consumeRateLimit } from '@/server/http/rate-limit';
@@ -28,12 +27,6 @@ function isClientEventName(name: string): name is ClientEventName {
   return Object.hasOwn(CLIENT_EVENT_ACCESS, name);
 }
 
-function parsePayload<Schema extends z.ZodType>(schema: Schema, payload: unknown): z.output<Schema> {
-  const result = validateInput(schema, payload);
-  if (!result.success) throw createValidationError(result.fields);
-  return result.data;
-}
-
 /** Returns the listener for every event that a client sends. It answers failures too, and never rejects. */
 export function createClientEventListener(context: ServerContext) {
   // Per profile and server; `duration` is in seconds.
@@ -45,7 +38,7 @@ export function createClientEventListener(context: ServerContext) {
 
   const handlers: EventHandlers = {
     async 'message:send'(socket, payload) {
-      const request = parsePayload(messageRequestSchema, payload);
+      const request = parseInput(messageRequestSchema, payload);
       // Each insert waits for the socket's previous one, so a burst is stored in the order it was sent.
       const send = Promise.allSettled([pendingSends.get(socket)]).then(() =>
         sendMessage(context, socket.data.user, request),
@@ -54,7 +47,7 @@ export function createClientEventListener(context: ServerContext) {
       return { message: await send };
     },
     'driver:location': (socket, payload) =>
-      reportLocation(context, socket.data.user.id, parsePayload(locationReportSchema, payload)),
+      reportLocation(context, socket.data.user.id, parseInput(locationReportSchema, payload)),
   };
 
   async function handleEvent(

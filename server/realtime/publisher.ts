@@ -1,8 +1,8 @@
 import type { ServerEventName, ServerEvents, TripUpdate } from '@/domain/contracts/socket-events';
-import { getEtaMinutes } from '@/domain/eta';
 import type { ServerContext } from '@/server/context';
 import type { OrderChange, OrderRecord, TripRecord } from '@/server/orders/order-record';
 import type { PositionStore } from '@/server/positions/position-store';
+import { getTripPositionFields } from '@/server/positions/trip-position';
 import { DISCONNECT_TOPIC, DRIVERS_CHANGED_TOPIC, EVENT_TOPIC, type Audience } from './topics';
 
 /** Reaches the connected clients of every server. Call it after the change has committed. */
@@ -19,17 +19,12 @@ export interface RealtimePublisher {
 }
 
 function toTripUpdate(positions: PositionStore, order: OrderRecord, trip: TripRecord): TripUpdate {
-  const position = positions.getTripPosition(trip);
   return {
     tripId: trip.id,
     orderId: order.id,
     state: trip.state,
     driverId: trip.driverId,
-    driverLat: position?.lat ?? null,
-    driverLng: position?.lng ?? null,
-    heading: position?.heading ?? null,
-    positionAt: position?.positionAt ?? null,
-    etaMin: position ? getEtaMinutes(order, trip.state, position) : null,
+    ...getTripPositionFields(positions, order, trip),
   };
 }
 

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import type { ServerContext } from '@/server/context';
-import { createPage, parseCursor } from '@/server/db/pagination';
+import { createPage, cursorIntegerSchema, parseCursor, type PageQuery } from '@/server/db/pagination';
 import type { RouteRecord } from './route-record';
 import { loadRouteViews } from './route-view';
 
-const sortKeySchema = z.tuple([z.coerce.number().pipe(z.int32())]);
+const sortKeySchema = z.tuple([cursorIntegerSchema]);
 
 export async function listRoutes(
   context: ServerContext,
   filter: Pick<RouteRecord, 'profileId'> | Pick<RouteRecord, 'state'>,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ) {
   const [beforeNumber] = parseCursor(cursor, sortKeySchema) ?? [];
   let query = context.db

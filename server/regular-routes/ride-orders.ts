@@ -1,4 +1,5 @@
 import type { RideFailureReason } from '@/domain/contracts/regular-routes';
+import { FINISHED_ORDER_STATES } from '@/domain/enums';
 import { DomainError } from '@/domain/errors';
 import { createMoscowInstant, getMoscowDate } from '@/domain/moscow-time';
 import { isDatePaused, isRideInFuture, listComingRideDates } from '@/domain/regular-route';
@@ -164,7 +165,7 @@ export async function updateOpenRides(
     .select(['orders.id as orderId', 'date'])
     .where('routeRides.routeRequestId', '=', route.id)
     .where('orders.profileId', '=', route.profileId)
-    .where('orders.state', 'not in', ['completed', 'cancelled'])
+    .where('orders.state', 'not in', FINISHED_ORDER_STATES)
     .orderBy('date')
     .execute();
   for (const { orderId, date } of rides)

@@ -3,10 +3,10 @@ import type { RentalCounts, RentalRequest } from '@/domain/contracts/rentals';
 import type { RentalRequestState } from '@/domain/enums';
 import { createNotFoundError } from '@/domain/errors';
 import type { Executor } from '@/server/db/connection';
-import { createPage, parseCursor } from '@/server/db/pagination';
+import { createPage, cursorIntegerSchema, parseCursor, type PageQuery } from '@/server/db/pagination';
 import type { Transaction } from '@/server/db/transaction';
 
-const sortKeySchema = z.tuple([z.coerce.number().pipe(z.int32())]);
+const sortKeySchema = z.tuple([cursorIntegerSchema]);
 
 export function selectRentals({ db }: Executor) {
   return db
@@ -39,7 +39,7 @@ export function lockRental(tx: Transaction, rentalId: string): Promise<RentalReq
 export async function listRentals(
   executor: Executor,
   filter: { profileId: string } | { state: RentalRequestState },
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ) {
   let query = selectRentals(executor)
     .where((eb) => eb.and(filter))

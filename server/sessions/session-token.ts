@@ -5,6 +5,11 @@ export function hashToken(token: string): string {
   return hash('sha256', token);
 }
 
+/** Comparing hashes keeps the comparison time independent of `secret`. */
+export function matchesSecret(candidate: string, secret: string): boolean {
+  return hashToken(candidate) === hashToken(secret);
+}
+
 export function parseBearerToken(authorizationHeader: string | undefined): string | undefined {
   return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
 }

@@ -4,7 +4,7 @@ import { isPostTripAccessExpired, isTripOpen } from '@/domain/trip-state';
 import type { ServerContext } from '@/server/context';
 import { findOrderByNumber } from '@/server/orders/load-orders';
 import { toTripView } from '@/server/orders/order-view';
-import { hashToken } from '@/server/sessions/session-token';
+import { matchesSecret } from '@/server/sessions/session-token';
 
 const TOKEN_PATTERN = /^(\d{1,10})-(.+)$/;
 
@@ -12,8 +12,7 @@ async function findOrderByToken(context: ServerContext, token: string) {
   const [, orderNumber, secret] = TOKEN_PATTERN.exec(token) ?? [];
   if (!secret) return undefined;
   const order = await findOrderByNumber(context, Number(orderNumber));
-  // Comparing hashes keeps the comparison time independent of the secret.
-  return order?.trackingSecret && hashToken(order.trackingSecret) === hashToken(secret) ? order : undefined;
+  return order?.trackingSecret && matchesSecret(secret, order.trackingSecret) ? order : undefined;
 }
 
 /** An expired link is indistinguishable from a wrong one. */
