@@ -5,7 +5,7 @@ import { useServices } from '@/lib/services';
 const POLL_INTERVAL_MS = 5000;
 
 /** The data is null for a link that is unknown or has expired. */
-export function useTrackedOrder(token: string) {
+export function useOrderTracking(token: string) {
   const { api } = useServices();
   return useQuery({
     queryKey: ['tracking', token],

@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { useModalFocus } from '@/components/core/use-modal-focus';
@@ -181,7 +181,7 @@ export function SearchStep({
         <ListRow icon="map" tone="info" title={t('map.chooseOnMap')} onPress={props.onOpenMap} />
       </ListGroup>
       {search.isActive ? (
-        <QueryState query={search.query} skeleton={<SkeletonList count={4} height={60} />}>
+        <QueryState query={search.query} skeleton={<LoadingList count={4} height={60} />}>
           {(places) =>
             renderGroup('search', places) ?? (
               <SearchHint title={t('map.noResults.title')} message={t('map.noResults.message')} />

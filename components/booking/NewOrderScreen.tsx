@@ -6,7 +6,7 @@ import { Header } from '@/components/core/Header';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
 import { ScreenBody } from '@/components/core/ScreenBody';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
 import type { OrderRequest } from '@/domain/contracts/order-request';
 import { useFavorites } from '@/hooks/favorites';
@@ -50,7 +50,7 @@ export function NewOrderScreen() {
         query={paymentMethodsQuery}
         skeleton={
           <ScreenBody>
-            <SkeletonList height={140} />
+            <LoadingList height={140} />
           </ScreenBody>
         }
       >

@@ -7,7 +7,7 @@ import { Button } from '@/components/core/Button';
 import { space } from '@/constants/theme';
 import { getMoscowDate } from '@/domain/moscow-time';
 import { joinDetails } from '@/lib/text';
-import { MessageBubble } from './MessageBubble';
+import { MessageRow } from './MessageRow';
 import type { ThreadMessage } from './thread-messages';
 
 disableMaintenanceNotice();
@@ -42,7 +42,7 @@ export function MessageList({ messages, hasEarlier, isLoadingEarlier, onLoadEarl
     const previous = previousMessage?.sentAt ? previousMessage : undefined;
     const isNewSender = status === null && previous?.user._id !== user._id;
     return (
-      <MessageBubble
+      <MessageRow
         text={text}
         sentAt={sentAt}
         status={status}
@@ -61,7 +61,7 @@ export function MessageList({ messages, hasEarlier, isLoadingEarlier, onLoadEarl
       disableKeyboardProvider={Platform.OS !== 'web'}
       keyboardAvoidingViewProps={KEYBOARD_PROPS}
       renderMessage={renderMessage}
-      // The library splits days in the phone's time zone. MessageBubble draws Moscow days instead.
+      // The library splits days in the phone's time zone. MessageRow draws Moscow days instead.
       renderDay={renderNothing}
       isDayAnimationEnabled={false}
       renderTypingIndicator={renderNothing}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/core/QueryState';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { Tabs } from '@/components/core/Tabs';
 import { layout, space } from '@/constants/theme';
 import type { Company } from '@/domain/contracts/companies';
@@ -37,7 +37,7 @@ export function CompanyDetail({ companyId }: { companyId: string }) {
   const companyQuery = useCompany(companyId);
   const skeleton = (
     <View style={styles.skeleton}>
-      <SkeletonList />
+      <LoadingList />
     </View>
   );
   return (

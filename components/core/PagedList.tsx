@@ -6,7 +6,7 @@ import { layout, space } from '@/constants/theme';
 import { useErrorText } from '@/hooks/use-error-text';
 import { Banner } from './Banner';
 import { QueryState } from './QueryState';
-import { SkeletonList } from './Skeleton';
+import { LoadingList } from './Skeleton';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -37,7 +37,7 @@ export function PagedList<Item>({
   }
 
   function renderFooter() {
-    if (query.isFetchingNextPage) return <SkeletonList count={1} />;
+    if (query.isFetchingNextPage) return <LoadingList count={1} />;
     if (!query.isFetchNextPageError) return null;
     return (
       <Banner

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useIsOnline } from '@/store/connectivity';
 import { EmptyState } from './EmptyState';
-import { SkeletonList } from './Skeleton';
+import { LoadingList } from './Skeleton';
 
 export interface QuerySnapshot<Data> {
   data: Data | undefined;
@@ -19,7 +19,7 @@ interface QueryStateProps<Data> {
 }
 
 /** Renders the query's data, cached data included, or else its offline, error or loading state. */
-export function QueryState<Data>({ query, skeleton = <SkeletonList />, children }: QueryStateProps<Data>) {
+export function QueryState<Data>({ query, skeleton = <LoadingList />, children }: QueryStateProps<Data>) {
   const { t } = useTranslation();
   const { getErrorText } = useErrorText();
   const isOnline = useIsOnline();

@@ -30,7 +30,7 @@ export function Skeleton({ width = '100%', height = 16, radius = radii.sm }: Ske
   return <Animated.View style={[styles.block, { width, height, borderRadius: radius, opacity }]} />;
 }
 
-export function SkeletonList({ count = 3, height = 88 }: { count?: number; height?: number }) {
+export function LoadingList({ count = 3, height = 88 }: { count?: number; height?: number }) {
   const { t } = useTranslation();
   return (
     <Column accessible role="progressbar" aria-label={t('kit.loading')}>

@@ -7,7 +7,7 @@ import { Header, navigateBack } from '@/components/core/Header';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
 import { SubmitCountContext, useScrollIntoView } from '@/components/core/ScrollArea';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
 import type { DriverTrip } from '@/domain/contracts/driver';
 import { isTripActive, isTripOpen } from '@/domain/trip-state';
@@ -129,7 +129,7 @@ export function DriverTripScreen({ tripId }: { tripId: string }) {
       <QueryState query={query}>
         {() =>
           query.isFetching ? (
-            <SkeletonList />
+            <LoadingList />
           ) : (
             <EmptyState
               icon="swap-horizontal"

@@ -2,14 +2,14 @@ import { toMapCar } from '@/components/map/map-cars';
 import { createArc } from '@/components/map/map-geometry';
 import type { MapPadding, MapRoute } from '@/components/map/map-props';
 import { RideMap } from '@/components/map/RideMap';
-import type { TrackedOrder } from '@/domain/contracts/tracking';
+import type { OrderTracking } from '@/domain/contracts/tracking';
 import type { TripState } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geometry';
 import { getOrderStatus } from '@/lib/order-status';
 import type { TripSelection } from './CarList';
 
 interface OrderMapProps extends TripSelection {
-  order: TrackedOrder;
+  order: OrderTracking;
   padding: Partial<MapPadding>;
 }
 
@@ -20,7 +20,7 @@ interface Leg {
 }
 
 /** Each car with the point that it is driving to. */
-function getLegs(order: TrackedOrder, trips: TrackedOrder['trips']): Leg[] {
+function getLegs(order: OrderTracking, trips: OrderTracking['trips']): Leg[] {
   return trips.flatMap((trip) => {
     const car = toMapCar(trip);
     return car
@@ -30,7 +30,7 @@ function getLegs(order: TrackedOrder, trips: TrackedOrder['trips']): Leg[] {
 }
 
 /** The line ahead of a single car. Undefined leaves the order's whole route. */
-function getLegRoute(order: TrackedOrder, [leg, ...otherLegs]: Leg[]): MapRoute | null | undefined {
+function getLegRoute(order: OrderTracking, [leg, ...otherLegs]: Leg[]): MapRoute | null | undefined {
   if (!leg || otherLegs.length > 0 || (leg.state === 'on_trip' && order.routePath)) return undefined;
   return leg.state === 'arrived' ? null : { path: createArc(leg.car, leg.target), isSchematic: true };
 }

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
 import { Section } from '@/components/core/Section';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
 import { PaymentSheet } from '@/components/trips/PaymentSheet';
 import { PriceSection } from '@/components/trips/PriceSection';
@@ -96,7 +96,7 @@ export function OrderScreen({ orderId }: { orderId: string }) {
           action={{ label: t('tracking.missing.action'), onPress: () => router.dismissTo('/trips') }}
         />
       ) : (
-        <QueryState query={query} skeleton={<SkeletonList height={180} />}>
+        <QueryState query={query} skeleton={<LoadingList height={180} />}>
           {() => null}
         </QueryState>
       )}

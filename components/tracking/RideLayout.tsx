@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { colors, layout, radii, space } from '@/constants/theme';
-import type { TrackedOrder } from '@/domain/contracts/tracking';
+import type { OrderTracking } from '@/domain/contracts/tracking';
 import { isOrderOpen } from '@/domain/order-state';
 import type { TripSelection } from './CarList';
 import { OrderMap } from './OrderMap';
@@ -22,7 +22,7 @@ const MIN_MAP_HEIGHT = 270;
 const MAX_WINDOW_HEIGHT = 860;
 
 interface RideLayoutProps {
-  order: TrackedOrder;
+  order: OrderTracking;
   leading: ReactNode;
   actions: ReactNode;
   children: (selection: TripSelection) => ReactNode;

@@ -7,7 +7,7 @@ import { Text } from '@/components/core/Text';
 import { useLiveAnnouncement } from '@/components/core/use-live-announcement';
 import { isPositionStale } from '@/components/map/map-cars';
 import { colors, layout, radii, space, tones } from '@/constants/theme';
-import type { TrackedOrder } from '@/domain/contracts/tracking';
+import type { OrderTracking } from '@/domain/contracts/tracking';
 import { isOrderOpen } from '@/domain/order-state';
 import { isTripActive } from '@/domain/trip-state';
 import { useNow } from '@/hooks/use-now';
@@ -18,7 +18,7 @@ import { useStatusMessage } from './use-status-message';
 
 const PROGRESS_STEPS: readonly OrderStatus[] = ['searching', 'assigned', 'en_route', 'arrived', 'on_trip'];
 
-export function StatusHero({ order }: { order: TrackedOrder }) {
+export function StatusHero({ order }: { order: OrderTracking }) {
   const { t } = useTranslation();
   const now = useNow();
   const message = useStatusMessage(order);

@@ -6,20 +6,20 @@ import { Logo } from '@/components/core/Logo';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
 import { Section } from '@/components/core/Section';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
 import { LanguageSwitch } from '@/components/support/LanguageSwitch';
 import { RouteSummary } from '@/components/trips/RouteSummary';
 import { colors } from '@/constants/theme';
-import type { TrackedOrder } from '@/domain/contracts/tracking';
-import { useTrackedOrder } from '@/hooks/tracking';
+import type { OrderTracking } from '@/domain/contracts/tracking';
+import { useOrderTracking } from '@/hooks/tracking';
 import { CarList, type TripSelection } from './CarList';
 import { DriverDetails } from './DriverDetails';
 import { RideLayout } from './RideLayout';
 import type { TrackedTrip } from './use-status-message';
 
-function TrackedCars({ order, ...selection }: TripSelection & { order: TrackedOrder }) {
+function TrackedCars({ order, ...selection }: TripSelection & { order: OrderTracking }) {
   const [firstTrip, ...otherTrips] = order.trips;
   const renderDetails = (trip: TrackedTrip) => <DriverDetails trip={trip} serviceClass={order.class} />;
   if (otherTrips.length > 0) return <CarList order={order} {...selection} renderDetails={renderDetails} />;
@@ -31,7 +31,7 @@ function TrackedCars({ order, ...selection }: TripSelection & { order: TrackedOr
 /** The page behind a tracking link, for a rider or a recipient with no account. */
 export function TrackingScreen({ token }: { token: string }) {
   const { t } = useTranslation();
-  const query = useTrackedOrder(token);
+  const query = useOrderTracking(token);
   const order = query.data;
 
   if (!order) {
@@ -40,7 +40,7 @@ export function TrackingScreen({ token }: { token: string }) {
         header={<Header title={t('common.appName')} actions={<LanguageSwitch compact />} />}
         footer={<CallDispatcherButton />}
       >
-        <QueryState query={query} skeleton={<SkeletonList height={180} />}>
+        <QueryState query={query} skeleton={<LoadingList height={180} />}>
           {() => (
             <EmptyState
               icon="link"

@@ -1,14 +1,14 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { useTranslation } from 'react-i18next';
 import type { Cancellation } from '@/domain/contracts/order';
-import type { TrackedOrder } from '@/domain/contracts/tracking';
+import type { OrderTracking } from '@/domain/contracts/tracking';
 import { useFormat } from '@/hooks/use-format';
 import { findLeadTrip, getOrderStatus } from '@/lib/order-status';
 
-export type TrackedTrip = TrackedOrder['trips'][number] & { cancellation?: Cancellation | null };
+export type TrackedTrip = OrderTracking['trips'][number] & { cancellation?: Cancellation | null };
 
 /** The sentence under the status title. */
-export function useStatusMessage(order: TrackedOrder): string {
+export function useStatusMessage(order: OrderTracking): string {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatDateTime } = useFormat();
   const status = getOrderStatus(order);

@@ -20,7 +20,7 @@ const trackedTripSchema = tripSchema.pick({
 });
 
 /** What anyone with the link may see: no price, payment, wishes, note or details of the booker. */
-export const trackedOrderSchema = orderSchema
+export const orderTrackingSchema = orderSchema
   .pick({
     number: true,
     state: true,
@@ -31,13 +31,13 @@ export const trackedOrderSchema = orderSchema
     routePath: true,
   })
   .extend({ trips: z.array(trackedTripSchema) });
-export type TrackedOrder = z.infer<typeof trackedOrderSchema>;
+export type OrderTracking = z.infer<typeof orderTrackingSchema>;
 
 export const trackingEndpoints = {
   'GET /tracking/:token': {
     summary: 'Follow an order by its tracking link. Answers 404 from an hour after the last trip ends',
     access: 'public',
     params: z.object({ token: createRequiredTextSchema(100) }),
-    response: trackedOrderSchema,
+    response: orderTrackingSchema,
   },
 } as const satisfies EndpointTable;

@@ -1,7 +1,7 @@
 import type { trackingEndpoints } from '@/domain/contracts/tracking';
 import type { Handlers } from '@/server/http/handlers';
-import { getTrackedOrder } from './tracked-order';
+import { getOrderTracking } from './order-tracking';
 
 export const trackingHandlers: Handlers<typeof trackingEndpoints> = {
-  'GET /tracking/:token': (context, { params }) => getTrackedOrder(context, params.token),
+  'GET /tracking/:token': (context, { params }) => getOrderTracking(context, params.token),
 };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { QueryState } from '@/components/core/QueryState';
 import { ScrollArea } from '@/components/core/ScrollArea';
-import { SkeletonList } from '@/components/core/Skeleton';
+import { LoadingList } from '@/components/core/Skeleton';
 import { layout, space } from '@/constants/theme';
 import { isBeforeBoarding } from '@/domain/trip-state';
 import { useDispatchOrder } from '@/hooks/dispatch-orders';
@@ -35,7 +35,7 @@ export function OrderPanel({ orderId, map, onClose }: OrderPanelProps) {
     <View role="region" aria-label={t('dispatch.order.label')} style={styles.panel}>
       <OrderHeader order={query.data} onClose={onClose} />
       <ScrollArea contentStyle={styles.content}>
-        <QueryState query={query} skeleton={<SkeletonList height={140} />}>
+        <QueryState query={query} skeleton={<LoadingList height={140} />}>
           {(order) => (
             <>
               <OrderAlerts order={order} />

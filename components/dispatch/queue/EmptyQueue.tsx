@@ -13,7 +13,7 @@ const ICONS = {
   state: 'list',
 } as const;
 
-function EmptyView({ name }: { name: keyof typeof ICONS }) {
+function QueuePlaceholder({ name }: { name: keyof typeof ICONS }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -28,7 +28,7 @@ function NoOpenOrders() {
   const query = useHasAnyOrder();
   return (
     <QueryState query={query}>
-      {(hasAnyOrder) => (hasAnyOrder ? <EmptyView name="open" /> : <FirstDayGuide />)}
+      {(hasAnyOrder) => (hasAnyOrder ? <QueuePlaceholder name="open" /> : <FirstDayGuide />)}
     </QueryState>
   );
 }
@@ -36,6 +36,8 @@ function NoOpenOrders() {
 export function EmptyQueue({ view }: { view: QueueView | 'search' }) {
   if (view === 'open') return <NoOpenOrders />;
   return (
-    <EmptyView name={view === 'search' || view === 'unassigned' || view === 'custom' ? view : 'state'} />
+    <QueuePlaceholder
+      name={view === 'search' || view === 'unassigned' || view === 'custom' ? view : 'state'}
+    />
   );
 }

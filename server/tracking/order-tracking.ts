@@ -1,4 +1,4 @@
-import { trackedOrderSchema, type TrackedOrder } from '@/domain/contracts/tracking';
+import { orderTrackingSchema, type OrderTracking } from '@/domain/contracts/tracking';
 import { createNotFoundError } from '@/domain/errors';
 import { isPostTripAccessExpired, isTripOpen } from '@/domain/trip-state';
 import type { ServerContext } from '@/server/context';
@@ -16,7 +16,7 @@ async function findOrderByToken(context: ServerContext, token: string) {
 }
 
 /** An expired link is indistinguishable from a wrong one. */
-export async function getTrackedOrder(context: ServerContext, token: string): Promise<TrackedOrder> {
+export async function getOrderTracking(context: ServerContext, token: string): Promise<OrderTracking> {
   const order = await findOrderByToken(context, token);
   if (!order || order.trips.every((trip) => isPostTripAccessExpired(trip.finishedAt, context.now()))) {
     throw createNotFoundError('Tracking link');
@@ -28,5 +28,5 @@ export async function getTrackedOrder(context: ServerContext, token: string): Pr
       : { ...view, driver: view.driver && { ...view.driver, phone: null } };
   });
   // Parsing drops every field that the contract does not list.
-  return trackedOrderSchema.parse({ ...order, trips });
+  return orderTrackingSchema.parse({ ...order, trips });
 }

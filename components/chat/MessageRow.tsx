@@ -15,7 +15,7 @@ const STATUS_MARKS: Record<DeliveryStatus, { icon: IconName; color: string }> = 
   refused: { icon: 'alert-circle', color: colors.danger },
 };
 
-interface MessageBubbleProps {
+interface MessageRowProps {
   text: string;
   sentAt: string;
   /** Null for someone else's message. */
@@ -24,13 +24,13 @@ interface MessageBubbleProps {
   isFirstOfDay: boolean;
 }
 
-export const MessageBubble = memo(function MessageBubble({
+export const MessageRow = memo(function MessageRow({
   text,
   sentAt,
   status,
   senderLabel,
   isFirstOfDay,
-}: MessageBubbleProps) {
+}: MessageRowProps) {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useFormat();
   const isOwn = status !== null;
