@@ -10,7 +10,7 @@ import { colors } from '@/constants/theme';
 import { tariffUpdateSchema, type Tariff } from '@/domain/contracts/tariffs';
 import type { WishCode } from '@/domain/enums';
 import { getAvailableWishCodes } from '@/domain/wishes';
-import { useSaveTariff } from '@/hooks/fleet';
+import { useSaveTariff } from '@/hooks/tariffs';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useFormat } from '@/hooks/use-format';
 import { toIntegerInput } from '@/lib/integer-input';
