@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/core/Field';
-import { MAX_ENTRANCE_LENGTH } from '@/domain/place-limits';
+import { MAX_ENTRANCE_LENGTH } from '@/domain/limits';
 
 type EntranceFieldProps = Pick<
   ComponentProps<typeof Field>,

@@ -13,7 +13,7 @@ import { colors } from '@/constants/theme';
 import type { Place } from '@/domain/contracts/place';
 import type { PlaceSuggestion } from '@/domain/contracts/places';
 import { MOSCOW_CENTER, type Coordinates } from '@/domain/geometry';
-import { MAX_PLACE_LABEL_LENGTH } from '@/domain/place-limits';
+import { MAX_PLACE_LABEL_LENGTH } from '@/domain/limits';
 import { useNearestPlace } from '@/hooks/places';
 import { useErrorText } from '@/hooks/use-error-text';
 import { CenterPin } from './CenterPin';

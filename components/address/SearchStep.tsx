@@ -16,7 +16,7 @@ import { colors, layout, space } from '@/constants/theme';
 import type { Place } from '@/domain/contracts/place';
 import type { PlaceSuggestion } from '@/domain/contracts/places';
 import type { Coordinates } from '@/domain/geometry';
-import { MAX_ADDRESS_LENGTH } from '@/domain/place-limits';
+import { MAX_ADDRESS_LENGTH } from '@/domain/limits';
 import { usePlaceSearch } from '@/hooks/places';
 import { PlaceRow, type PlaceSource } from './PlaceRow';
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Screen } from '@/components/core/Screen';
 import type { Place } from '@/domain/contracts/place';
 import type { PlaceSuggestion } from '@/domain/contracts/places';
-import { MAX_ENTRANCE_LENGTH } from '@/domain/place-limits';
+import { MAX_ENTRANCE_LENGTH } from '@/domain/limits';
 
 const TERMINAL_PREFIX = /^(терминал|terminal)\s*/i;
 

@@ -4,6 +4,7 @@ import { ContactNameField, ContactPhoneField } from '@/components/core/ContactFi
 import { Field } from '@/components/core/Field';
 import { Section } from '@/components/core/Section';
 import type { DeliveryDetails } from '@/domain/contracts/order-request';
+import { MAX_CARGO_LENGTH } from '@/domain/limits';
 import type { SectionProps } from './section-props';
 
 export function DeliverySection({ draft, onChange, getFieldError }: SectionProps) {
@@ -26,7 +27,7 @@ export function DeliverySection({ draft, onChange, getFieldError }: SectionProps
         <Field
           {...getFieldProps('cargo')}
           multiline
-          maxLength={200}
+          maxLength={MAX_CARGO_LENGTH}
           placeholder={t('booking.delivery.cargoPlaceholder')}
         />
       </Card>

@@ -4,6 +4,7 @@ import { Divider } from '@/components/core/Divider';
 import { Field } from '@/components/core/Field';
 import { Section } from '@/components/core/Section';
 import { Stepper } from '@/components/core/Stepper';
+import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { MAX_CAR_COUNT } from '@/domain/order-state';
 import { RiderFields } from './RiderFields';
 import type { SectionProps } from './section-props';
@@ -40,7 +41,7 @@ export function DetailsSection({ draft, onChange, getFieldError }: SectionProps)
           placeholder={t(
             isDelivery ? 'booking.details.deliveryNotePlaceholder' : 'booking.details.notePlaceholder',
           )}
-          maxLength={300}
+          maxLength={MAX_NOTE_LENGTH}
           value={draft.note}
           onChangeText={(note) => onChange({ note })}
           error={getFieldError('note')}

@@ -4,6 +4,7 @@ import { FieldError } from '@/components/core/FieldError';
 import { Column } from '@/components/core/Stack';
 import { PaymentOptions } from '@/components/payments/PaymentOptions';
 import type { PaymentMethod } from '@/domain/contracts/payment-methods';
+import { MAX_COST_CENTER_LENGTH } from '@/domain/limits';
 import { getPaymentPurposeHint } from '@/lib/payment-text';
 
 interface PaymentPickerProps {
@@ -33,7 +34,7 @@ export function PaymentPicker({ methods, value, onChange, error, costCenter }: P
           {...costCenter}
           label={t('booking.payment.costCenter')}
           placeholder={t('booking.payment.optional')}
-          maxLength={60}
+          maxLength={MAX_COST_CENTER_LENGTH}
         />
       )}
     </Column>

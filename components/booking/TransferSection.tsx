@@ -5,6 +5,7 @@ import { Field } from '@/components/core/Field';
 import { Section } from '@/components/core/Section';
 import { Row } from '@/components/core/Stack';
 import type { WishCode } from '@/domain/enums';
+import { MAX_TRANSFER_NUMBER_LENGTH } from '@/domain/limits';
 import { findWish } from '@/domain/wishes';
 import { getTransferKind } from '@/lib/order-request';
 import type { SectionProps } from './section-props';
@@ -32,7 +33,7 @@ export function TransferSection({
           placeholder={t(`booking.transfer.${kind}.example`)}
           autoCapitalize="characters"
           autoCorrect={false}
-          maxLength={20}
+          maxLength={MAX_TRANSFER_NUMBER_LENGTH}
           value={draft.transferNumber}
           onChangeText={(transferNumber) => onChange({ transferNumber })}
           error={getFieldError('transferNumber')}

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native'
 import { Field } from '@/components/core/Field';
 import { IconButton } from '@/components/core/IconButton';
 import { colors, layout, space } from '@/constants/theme';
-import { MAX_MESSAGE_LENGTH } from '@/domain/chat';
+import { MAX_MESSAGE_LENGTH } from '@/domain/limits';
 import { getChatDraftKey } from '@/store/chat';
 import { useTextDraft } from '@/store/text-drafts';
 

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/core/Field';
 import { IconButton } from '@/components/core/IconButton';
+import { MAX_SEARCH_LENGTH } from '@/domain/limits';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {
   label: string;

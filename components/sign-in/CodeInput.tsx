@@ -4,9 +4,8 @@ import { FieldError } from '@/components/core/FieldError';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { colors, radii } from '@/constants/theme';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { extractDigits } from '@/domain/phone';
-
-export const CODE_LENGTH = 6;
 
 interface CodeInputProps {
   label: string;
@@ -19,12 +18,12 @@ interface CodeInputProps {
 /** One invisible input lies over the cells, so that paste, SMS autofill and screen readers work as usual. */
 export function CodeInput({ label, value, error, onChange, onSubmit }: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
+  const activeIndex = isFocused ? Math.min(value.length, SIGN_IN_CODE_LENGTH - 1) : -1;
   return (
     <Column gap="sm">
       <View>
         <Row aria-hidden gap="sm">
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
             <View
               key={index}
               style={[
@@ -47,7 +46,7 @@ export function CodeInput({ label, value, error, onChange, onSubmit }: CodeInput
           keyboardType="number-pad"
           keyboardAppearance="dark"
           value={value}
-          onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(extractDigits(text).slice(0, SIGN_IN_CODE_LENGTH))}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -7,6 +7,7 @@ import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
 import { colors } from '@/constants/theme';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { useRequestCode, useSignIn } from '@/hooks/session';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useNow } from '@/hooks/use-now';
@@ -16,7 +17,7 @@ import { playErrorHaptic } from '@/lib/haptics';
 import { formatPhone } from '@/lib/phone-text';
 import type { CodeRequest } from '@/store/code-request';
 import { showToast } from '@/store/toast';
-import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { CodeInput } from './CodeInput';
 import { SignInError } from './SignInError';
 import { StepIntro } from './StepIntro';
 
@@ -34,7 +35,7 @@ export function CodeScreen({ phone, resendAtMs }: CodeRequest) {
     if (signIn.isPending) return;
     setCode(enteredCode);
     if (signIn.isError) signIn.reset();
-    if (enteredCode.length < CODE_LENGTH) return;
+    if (enteredCode.length < SIGN_IN_CODE_LENGTH) return;
     requestCode.reset();
     // A code is requested only after consent is given.
     signIn.mutate(
@@ -66,7 +67,7 @@ export function CodeScreen({ phone, resendAtMs }: CodeRequest) {
       footer={
         <Button
           label={t('signIn.submit')}
-          disabled={code.length < CODE_LENGTH}
+          disabled={code.length < SIGN_IN_CODE_LENGTH}
           loading={signIn.isPending}
           onPress={() => submitCode(code)}
         />

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { LanguageSwitch } from '@/components/support/LanguageSwitch';
 import { layout, space } from '@/constants/theme';
+import { MAX_PHONE_TEXT_LENGTH } from '@/domain/limits';
 import { normalizeAccountPhone } from '@/domain/phone';
 import { useRequestCode } from '@/hooks/session';
 import { useErrorText } from '@/hooks/use-error-text';
@@ -77,7 +78,7 @@ export function PhoneScreen() {
           placeholder="+7 900 000 00 00"
           keyboardType="phone-pad"
           autoComplete="tel"
-          maxLength={40}
+          maxLength={MAX_PHONE_TEXT_LENGTH}
           value={phoneText}
           onChangeText={handlePhoneChange}
           onSubmitEditing={handleSubmit}

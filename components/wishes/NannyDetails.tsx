@@ -4,11 +4,11 @@ import { ContactNameField, ContactPhoneField } from '@/components/core/ContactFi
 import { Select } from '@/components/core/Select';
 import { Row } from '@/components/core/Stack';
 import type { FieldErrors } from '@/domain/errors';
+import { MAX_CHILD_AGE } from '@/domain/limits';
 import { useErrorText } from '@/hooks/use-error-text';
 import { hasChildDetails, type Child, type WishOf } from '@/lib/wish-form';
 import { formatAge } from './use-wish-text';
 
-const MAX_CHILD_AGE = 17;
 const UNSPECIFIED_AGE = -1;
 
 interface NannyDetailsProps {

@@ -6,6 +6,7 @@ import { Switch } from '@/components/core/Switch';
 import type { PastDriver } from '@/domain/contracts/orders';
 import type { WishCode } from '@/domain/enums';
 import type { FieldErrors } from '@/domain/errors';
+import { MAX_SIGN_TEXT_LENGTH } from '@/domain/limits';
 import { MAX_BAGS } from '@/domain/wishes';
 import { useErrorText } from '@/hooks/use-error-text';
 import type { WishForm } from '@/lib/wish-form';
@@ -78,7 +79,7 @@ export function WishDetails({ code, form, errors, pastDrivers, onChange }: WishD
           label={t('wishes.sign.text')}
           placeholder={t('wishes.sign.placeholder')}
           value={form.sign_meet.signText ?? ''}
-          maxLength={60}
+          maxLength={MAX_SIGN_TEXT_LENGTH}
           onChangeText={(signText) => onChange({ sign_meet: { code, signText } })}
           error={getFieldErrorText(errors['sign_meet.signText'])}
         />

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_SEARCH_LENGTH } from '../limits';
 import { LANGUAGES, SERVICE_CLASSES } from '../enums';
 import type { EndpointTable } from './endpoint';
 import {
@@ -71,7 +72,7 @@ const statementSchema = createPageSchema(statementLineSchema).extend({
 });
 export type Statement = z.infer<typeof statementSchema>;
 
-const searchQuerySchema = pageQuerySchema.extend({ q: createTextSchema(100).default('') });
+const searchQuerySchema = pageQuerySchema.extend({ q: createTextSchema(MAX_SEARCH_LENGTH).default('') });
 export type CompanySearchQuery = z.infer<typeof searchQuerySchema>;
 
 /** `month` is `YYYY-MM`, in Moscow time. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_SEARCH_LENGTH } from '../limits';
 import { DISPATCH_CANCEL_REASONS, FARE_CORRECTION_REASONS } from '../enums';
 import {
   dispatchOrderSchema,
@@ -27,7 +28,7 @@ const queueQuerySchema = pageQuerySchema.extend({
   state: z.enum([...OPEN_QUEUE_STATES, 'completed', 'cancelled', 'all']).default('open'),
   filter: z.enum(QUEUE_FILTERS).optional(),
   /** An order number, phone, name or plate. */
-  q: createTextSchema(100).optional(),
+  q: createTextSchema(MAX_SEARCH_LENGTH).optional(),
 });
 export type QueueQuery = z.infer<typeof queueQuerySchema>;
 
@@ -120,7 +121,7 @@ export const dispatchEndpoints = {
   'GET /dispatch/trips/:id/drivers': {
     ...orderAction,
     summary: 'Rank drivers for a trip, best 50 first',
-    query: z.object({ q: createTextSchema(100).optional() }),
+    query: z.object({ q: createTextSchema(MAX_SEARCH_LENGTH).optional() }),
     response: z.array(driverCandidateSchema),
   },
   'GET /dispatch/trips/:id/nannies': {

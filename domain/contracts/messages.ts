@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_MESSAGE_LENGTH } from '../chat';
+import { MAX_MESSAGE_LENGTH } from '../limits';
 import { ROLES, TRIP_STATES } from '../enums';
 import type { EndpointTable } from './endpoint';
 import {

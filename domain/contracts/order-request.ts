@@ -1,4 +1,10 @@
 import { z } from 'zod';
+import {
+  MAX_CARGO_LENGTH,
+  MAX_COST_CENTER_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_TRANSFER_NUMBER_LENGTH,
+} from '../limits';
 import { SERVICE_CLASSES, type ServiceClass } from '../enums';
 import { MAX_CAR_COUNT } from '../order-state';
 import { findWishesError } from '../wishes';
@@ -14,13 +20,13 @@ import {
 import { wishRequestListSchema, type WishRequest } from './wish';
 
 export const riderSchema = z.object({ name: nameSchema, phone: contactPhoneSchema });
-export const noteSchema = createTextSchema(300);
-export const costCenterSchema = createTextSchema(60);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+export const costCenterSchema = createTextSchema(MAX_COST_CENTER_LENGTH);
 
 const deliveryRequestSchema = z.object({
   recipientName: nameSchema,
   recipientPhone: contactPhoneSchema,
-  cargo: createRequiredTextSchema(200),
+  cargo: createRequiredTextSchema(MAX_CARGO_LENGTH),
 });
 export type DeliveryDetails = z.infer<typeof deliveryRequestSchema>;
 
@@ -52,7 +58,7 @@ export const orderRequestSchema = pricedFieldsSchema
     /** Who rides, when it is not the person who books. */
     rider: riderSchema.nullish(),
     /** A flight or train number. */
-    transferNumber: createTextSchema(20).nullish(),
+    transferNumber: createTextSchema(MAX_TRANSFER_NUMBER_LENGTH).nullish(),
     costCenter: costCenterSchema.nullish(),
     /** The per-car price that the passenger saw. If the server's price differs, the reply is 409 `price_changed`. */
     acceptedEstimate: z.number().nullish(),

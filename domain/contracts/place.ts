@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ADDRESS_LENGTH, MAX_ENTRANCE_LENGTH, MAX_PLACE_LABEL_LENGTH } from '../limits';
 import { PLACE_KINDS } from '../enums';
 import { createRequiredTextSchema, createTextSchema } from './primitives';
 
@@ -8,10 +9,10 @@ export const coordinatesSchema = z.object({
 });
 
 export const placeInputSchema = coordinatesSchema.extend({
-  label: createRequiredTextSchema(200),
-  address: createRequiredTextSchema(300),
+  label: createRequiredTextSchema(MAX_PLACE_LABEL_LENGTH),
+  address: createRequiredTextSchema(MAX_ADDRESS_LENGTH),
   kind: z.enum(PLACE_KINDS).nullish(),
-  entrance: createTextSchema(30).nullish(),
+  entrance: createTextSchema(MAX_ENTRANCE_LENGTH).nullish(),
 });
 export type PlaceInput = z.infer<typeof placeInputSchema>;
 

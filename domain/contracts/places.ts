@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ADDRESS_LENGTH } from '../limits';
 import { ROLES } from '../enums';
 import type { EndpointTable } from './endpoint';
 import { placeSchema } from './place';
@@ -27,7 +28,7 @@ export const placeEndpoints = {
   'GET /places/search': {
     summary: 'Suggest addresses and places, nearest to lat and lng first',
     access: ROLES,
-    query: coordinatesQuerySchema.partial().extend({ q: createTextSchema(300) }),
+    query: coordinatesQuerySchema.partial().extend({ q: createTextSchema(MAX_ADDRESS_LENGTH) }),
     response: z.array(placeSuggestionSchema),
   },
   'GET /places/nearest': {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { MAX_CHILD_AGE, MAX_NAME_LENGTH, MAX_SIGN_TEXT_LENGTH } from '../limits';
 import { PET_KINDS, PET_SIZES, SEAT_CATEGORIES, WISH_CODES } from '../enums';
 import { MAX_BAGS, MAX_CHILD_SEATS } from '../wishes';
 import { contactPhoneSchema, createTextSchema, idSchema, nameSchema } from './primitives';
 
-const childSchema = z.object({ name: nameSchema, age: z.int().min(0).max(17).nullish() });
+const childSchema = z.object({ name: nameSchema, age: z.int().min(0).max(MAX_CHILD_AGE).nullish() });
 
 export const wishRequestSchema = z.discriminatedUnion('code', [
   z.object({
@@ -32,13 +33,13 @@ export const wishRequestSchema = z.discriminatedUnion('code', [
     hasWheelchair: z.boolean().nullish(),
     needsBagHelp: z.boolean().nullish(),
   }),
-  z.object({ code: z.literal('sign_meet'), signText: createTextSchema(60).nullish() }),
+  z.object({ code: z.literal('sign_meet'), signText: createTextSchema(MAX_SIGN_TEXT_LENGTH).nullish() }),
   z.object({
     code: z.literal('preferred_driver'),
     /** Absent when dispatch chooses. */
     driverId: idSchema.nullish(),
     /** Set by the server from `driverId`. */
-    driverName: createTextSchema(100).nullish(),
+    driverName: createTextSchema(MAX_NAME_LENGTH).nullish(),
   }),
   z.object({ code: z.literal('silent') }),
 ]);

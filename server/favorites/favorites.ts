@@ -1,7 +1,7 @@
-import { MAX_FAVORITE_COUNT } from '@/domain/account-limits';
 import type { Favorite } from '@/domain/contracts/favorites';
 import type { PlaceInput } from '@/domain/contracts/place';
 import { createNotFoundError, DomainError } from '@/domain/errors';
+import { MAX_FAVORITE_COUNT } from '@/domain/limits';
 import { isInServiceArea } from '@/domain/service-area';
 import type { ServerContext } from '@/server/context';
 import type { Executor } from '@/server/db/connection';

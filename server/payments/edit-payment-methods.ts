@@ -1,6 +1,6 @@
-import { MAX_CARD_COUNT } from '@/domain/account-limits';
 import type { NewPaymentMethod, PaymentMethod } from '@/domain/contracts/payment-methods';
 import { createNotFoundError, DomainError } from '@/domain/errors';
+import { MAX_CARD_COUNT } from '@/domain/limits';
 import { consumeCodeAttempt, linkCompany, unlinkCompany } from '@/server/companies/membership';
 import type { ServerContext } from '@/server/context';
 import { runTransaction, type Transaction } from '@/server/db/transaction';

@@ -1,6 +1,7 @@
 import type { Place } from '@/domain/contracts/place';
 import type { PlaceKind } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geometry';
+import { MAX_ADDRESS_LENGTH, MAX_PLACE_LABEL_LENGTH } from '@/domain/limits';
 import { isInServiceArea } from '@/domain/service-area';
 
 /** Anything that is found by name. Houses are found through their street. */
@@ -24,14 +25,11 @@ export const MOSCOW = 'Москва';
 /** A terminal within this distance of an airfield's center belongs to it. */
 export const AIRPORT_RADIUS_KM = 4;
 
-// The limits of placeInputSchema, so that every result can be sent back in an order.
-const MAX_LABEL_LENGTH = 200;
-const MAX_ADDRESS_LENGTH = 300;
-
 export function joinAddress(...parts: (string | null | undefined)[]): string {
   return [...new Set(parts)].filter(Boolean).join(', ');
 }
 
+/** Truncates to the limits of `placeInputSchema`, so that every result can be sent back in an order. */
 export function createPlace(
   kind: PlaceKind,
   label: string,
@@ -40,7 +38,7 @@ export function createPlace(
 ): Place {
   return {
     kind,
-    label: label.slice(0, MAX_LABEL_LENGTH),
+    label: label.slice(0, MAX_PLACE_LABEL_LENGTH),
     address: address.slice(0, MAX_ADDRESS_LENGTH),
     lat,
     lng,

@@ -2,6 +2,7 @@ import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Language } from '@/domain/enums';
 import { createValidationError, DomainError } from '@/domain/errors';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import type { ServerContext } from '@/server/context';
 import type { Executor } from '@/server/db/connection';
 import { consumeRateLimit, createHourlyLimiter } from '@/server/http/rate-limit';
@@ -28,7 +29,7 @@ export async function sendSignInCode(
   await consumeRateLimit(createHourlyLimiter(context, context.config.codeLimitPerAddress), clientAddress);
   const { remainingPoints, msBeforeNext } = await consumeRateLimit(phoneLimiter, phone);
 
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
     await context.sms.send(phone, CODE_MESSAGES[language](code));
   } catch (error) {

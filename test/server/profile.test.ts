@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MAX_FAVORITE_COUNT } from '@/domain/account-limits';
+import { MAX_FAVORITE_COUNT } from '@/domain/limits';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
 import { createPassenger, generatePhone, type TestUser } from './support/users';
