@@ -1,1 +1,3 @@
-export { NoticesScreen as default } from '@/components/notices/NoticesScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('NoticesScreen');

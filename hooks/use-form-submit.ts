@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { z } from 'zod';
-import { validateInput } from '@/domain/contracts/field-errors';
+import { validateInput, type ValidationResult } from '@/domain/contracts/field-errors';
 import type { FieldErrors } from '@/domain/errors';
 import { getFieldErrors } from '@/lib/api-error';
 import { useErrorText } from './use-error-text';
@@ -17,11 +17,10 @@ function getValueAtPath(values: object, path: string): unknown {
   return path.split('.').reduce<unknown>((value, key) => Object(value)[key], values);
 }
 
-/** Validates `values` with the endpoint's schema, sends them, and reports local and server errors alike. */
-export function useFormSubmit<Schema extends z.ZodType, Values extends object>(
-  schema: Schema,
+function useSubmission<Values extends object, Data>(
   values: Values,
-  send: (data: z.output<Schema>) => Promise<unknown>,
+  validateValues: () => ValidationResult<Data>,
+  send: (data: Data) => Promise<unknown>,
 ) {
   const { getErrorText, getFieldErrorText } = useErrorText();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -31,7 +30,7 @@ export function useFormSubmit<Schema extends z.ZodType, Values extends object>(
   async function submit(): Promise<void> {
     if (isSubmitting) return;
     setSubmitCount(submitCount + 1);
-    const result = validateInput(schema, values);
+    const result = validateValues();
     if (!result.success) return setFailure({ values, fields: result.fields });
     setFailure(null);
     setIsSubmitting(true);
@@ -50,4 +49,21 @@ export function useFormSubmit<Schema extends z.ZodType, Values extends object>(
   const hasFieldError = Object.keys(failure?.fields ?? {}).some((path) => path.replace(/\..*/, '') in values);
   const formError = failure?.error && !hasFieldError ? getErrorText(failure.error) : undefined;
   return { submit, submitCount, isSubmitting, getFieldError, formError };
+}
+
+/** Validates `values` with the endpoint's schema, sends them, and reports local and server errors alike. */
+export function useFormSubmit<Schema extends z.ZodType, Values extends object>(
+  schema: Schema,
+  values: Values,
+  send: (data: z.output<Schema>) => Promise<unknown>,
+) {
+  return useSubmission(values, () => validateInput(schema, values), send);
+}
+
+/** For a form on a first screen, which loads without zod. The server applies the schema and names the fields. */
+export function useServerValidatedSubmit<Values extends object>(
+  values: Values,
+  send: (values: Values) => Promise<unknown>,
+) {
+  return useSubmission(values, () => ({ success: true, data: values }), send);
 }

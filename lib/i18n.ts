@@ -3,8 +3,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES, type Language } from '@/domain/enums';
-import { en } from '@/locales/en';
-import { ru } from '@/locales/ru';
+import type { ru } from '@/locales/ru';
+import { loadTranslations } from './load-translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,10 +23,14 @@ export function getDeviceLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { ru: { translation: ru }, en: { translation: en } },
-  lng: getDeviceLanguage(),
-  fallbackLng: 'ru',
+  resources: {},
+  fallbackLng: false,
   initAsync: false,
   // React escapes rendered text.
   interpolation: { escapeValue: false },
 });
+
+export async function applyLanguage(language: Language): Promise<void> {
+  i18n.addResourceBundle(language, 'translation', await loadTranslations(language));
+  await i18n.changeLanguage(language);
+}

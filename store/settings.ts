@@ -1,17 +1,17 @@
 import type { Language } from '@/domain/enums';
-import { getDeviceLanguage, i18n } from '@/lib/i18n';
+import { applyLanguage, getDeviceLanguage } from '@/lib/i18n';
 import { createDeviceStore } from './persisted-store';
 
 interface SettingsState {
   language: Language;
-  setLanguage(language: Language): void;
+  /** Rejects, and keeps the current language, when the texts cannot be downloaded. */
+  setLanguage(language: Language): Promise<void>;
 }
 
 export const useSettings = createDeviceStore<SettingsState>('settings', (set) => ({
   language: getDeviceLanguage(),
-  setLanguage: (language) => set({ language }),
+  async setLanguage(language) {
+    await applyLanguage(language);
+    set({ language });
+  },
 }));
-
-useSettings.subscribe(({ language }) => {
-  if (language !== i18n.language) void i18n.changeLanguage(language);
-});

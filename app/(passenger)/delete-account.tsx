@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { DeletionConfirmStep } from '@/components/profile/DeletionConfirmStep';
-import { DeletionReviewStep } from '@/components/profile/DeletionReviewStep';
+import { deferScreen } from '@/components/app/defer-screen';
+
+const DeletionConfirmStep = deferScreen('DeletionConfirmStep');
+const DeletionReviewStep = deferScreen('DeletionReviewStep');
 
 export default function DeleteAccountRoute() {
   const [step, setStep] = useState<'review' | 'confirm'>('review');

@@ -1,1 +1,3 @@
-export { FavoritesScreen as default } from '@/components/profile/FavoritesScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('FavoritesScreen');

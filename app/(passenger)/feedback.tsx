@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AppFeedbackScreen } from '@/components/feedback/AppFeedbackScreen';
-import { TripFeedbackScreen } from '@/components/feedback/TripFeedbackScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+const AppFeedbackScreen = deferScreen('AppFeedbackScreen');
+const TripFeedbackScreen = deferScreen('TripFeedbackScreen');
 
 export default function FeedbackRoute() {
   const { orderId, tripId } = useLocalSearchParams<{ orderId?: string; tripId?: string }>();

@@ -1,1 +1,3 @@
-export { PaymentMethodsScreen as default } from '@/components/payments/PaymentMethodsScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('PaymentMethodsScreen');

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ChatScreen } from '@/components/chat/ChatScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+const ChatScreen = deferScreen('ChatScreen');
 
 export default function ChatRoute() {
   const { tripId } = useLocalSearchParams<{ tripId: string }>();

@@ -1,17 +1,3 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { TabScene } from '@/components/core/TabScene';
-import { BottomBar } from '@/components/dispatch/navigation/BottomBar';
-import { SideRail } from '@/components/dispatch/navigation/SideRail';
-import { useColumnCount } from '@/components/dispatch/use-column-count';
+import { deferScreen } from '@/components/app/defer-screen';
 
-/** Sections are tabs, so a phone order in progress survives a look at the queue. */
-export default function DispatchLayout() {
-  const hasRail = useColumnCount() > 1;
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={() => (hasRail ? <SideRail /> : <BottomBar />)}
-    />
-  );
-}
+export default deferScreen('ConsoleTabs');

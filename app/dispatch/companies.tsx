@@ -1,1 +1,3 @@
-export { CompaniesConsole as default } from '@/components/companies/CompaniesConsole';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('CompaniesConsole');

@@ -1,1 +1,3 @@
-export { FeedbackConsole as default } from '@/components/feedback/FeedbackConsole';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('FeedbackConsole');

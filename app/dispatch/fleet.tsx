@@ -1,1 +1,3 @@
-export { FleetScreen as default } from '@/components/fleet/FleetScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('FleetScreen');

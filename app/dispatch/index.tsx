@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '@/components/dispatch/queue/QueueScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('QueueScreen');

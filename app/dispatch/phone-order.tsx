@@ -1,1 +1,3 @@
-export { PhoneOrderScreen as default } from '@/components/dispatch/phone-order/PhoneOrderScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('PhoneOrderScreen');

@@ -1,1 +1,3 @@
-export { RentalsConsole as default } from '@/components/rentals/RentalsConsole';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('RentalsConsole');

@@ -1,1 +1,3 @@
-export { RoutesConsole as default } from '@/components/regular-routes/console/RoutesConsole';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('RoutesConsole');

@@ -1,1 +1,3 @@
-export { TariffsScreen as default } from '@/components/fleet/TariffsScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('TariffsScreen');

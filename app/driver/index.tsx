@@ -1,1 +1,3 @@
-export { DriverHomeScreen as default } from '@/components/driver/DriverHomeScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('DriverHomeScreen');

@@ -1,1 +1,3 @@
-export { DriverProfileScreen as default } from '@/components/driver/DriverProfileScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('DriverProfileScreen');

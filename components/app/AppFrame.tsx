@@ -15,6 +15,7 @@ import { useProfileSync } from '@/hooks/session';
 import { useConnectivityMonitor } from '@/hooks/use-connectivity-monitor';
 import { useIsOnline } from '@/store/connectivity';
 import { useSession } from '@/store/session';
+import { usePreload } from './use-preload';
 
 const NAVIGATION_THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
@@ -41,6 +42,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   useConfig();
   useConnectivityMonitor();
   useProfileSync();
+  usePreload();
   useDocumentLanguage();
   useEffect(() => hideSplashScreen(), []);
 

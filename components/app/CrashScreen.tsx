@@ -1,9 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Screen } from '@/components/core/Screen';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
@@ -19,8 +17,6 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
     if (isOnline) clearAccountQueries(queryClient);
   }, [isOnline, queryClient]);
 
-  // React caches a route chunk that failed to load, so only a page reload fetches it again.
-  const handleRetry = () => void (Platform.OS === 'web' ? reloadAppAsync() : retry());
   return (
     <Screen>
       <EmptyState
@@ -28,7 +24,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         tone="danger"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        action={{ label: t('kit.tryAgain'), onPress: handleRetry }}
+        action={{ label: t('kit.tryAgain'), onPress: () => void retry() }}
       >
         <CallDispatcherButton variant="ghost" />
       </EmptyState>

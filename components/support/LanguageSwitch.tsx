@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/core/Button';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
-import { LANGUAGES } from '@/domain/enums';
+import { LANGUAGES, type Language } from '@/domain/enums';
 import { useSettings } from '@/store/settings';
+import { showToast } from '@/store/toast';
 
 /** Each language is named in itself, so that a person who cannot read the current one finds theirs. */
 const LANGUAGE_NAMES = { ru: 'Русский', en: 'English' };
@@ -12,13 +13,18 @@ const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] 
 export function LanguageSwitch({ compact = false }: { compact?: boolean }) {
   const { t } = useTranslation();
   const { language, setLanguage } = useSettings();
+
+  function chooseLanguage(newLanguage: Language) {
+    setLanguage(newLanguage).catch(() => showToast(t('errors.codes.network'), 'danger'));
+  }
+
   if (!compact)
     return (
       <SegmentedControl
         label={t('common.language')}
         value={language}
         options={OPTIONS}
-        onChange={setLanguage}
+        onChange={chooseLanguage}
       />
     );
 
@@ -29,7 +35,7 @@ export function LanguageSwitch({ compact = false }: { compact?: boolean }) {
       icon="globe"
       variant="secondary"
       size="small"
-      onPress={() => setLanguage(otherLanguage)}
+      onPress={() => chooseLanguage(otherLanguage)}
     />
   );
 }

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { TripsScreen as default } from '@/components/trips/TripsScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('TripsScreen');

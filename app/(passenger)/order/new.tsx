@@ -1,1 +1,3 @@
-export { NewOrderScreen as default } from '@/components/booking/NewOrderScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('NewOrderScreen');

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { OrderScreen } from '@/components/tracking/OrderScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+const OrderScreen = deferScreen('OrderScreen');
 
 export default function OrderRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

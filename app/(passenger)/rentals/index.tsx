@@ -1,1 +1,3 @@
-export { RentalsScreen as default } from '@/components/rentals/RentalsScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('RentalsScreen');

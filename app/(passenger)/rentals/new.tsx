@@ -1,1 +1,3 @@
-export { NewRentalScreen as default } from '@/components/rentals/NewRentalScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('NewRentalScreen');

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RouteScreen } from '@/components/regular-routes/RouteScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+const RouteScreen = deferScreen('RouteScreen');
 
 export default function RegularRouteRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

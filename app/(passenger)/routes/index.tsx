@@ -1,1 +1,3 @@
-export { RoutesScreen as default } from '@/components/regular-routes/RoutesScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('RoutesScreen');

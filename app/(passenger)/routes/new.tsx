@@ -1,1 +1,3 @@
-export { NewRouteScreen as default } from '@/components/regular-routes/NewRouteScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+export default deferScreen('NewRouteScreen');

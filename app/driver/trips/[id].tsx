@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { DriverTripScreen } from '@/components/driver/DriverTripScreen';
+import { deferScreen } from '@/components/app/defer-screen';
+
+const DriverTripScreen = deferScreen('DriverTripScreen');
 
 export default function DriverTripRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
