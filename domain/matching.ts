@@ -30,7 +30,7 @@ export interface Match<Trip, Driver> {
   driver: Driver;
 }
 
-/** Five minutes after the console calls the pre-order out, so a dispatcher has first pick. */
+/** Five minutes after the console raises its alert, so that a dispatcher can assign first. */
 export const PREORDER_AUTO_ASSIGN_LEAD_MINUTES = 55;
 /** Sending a farther car is a dispatcher's decision. */
 const MAX_PICKUP_MINUTES = 60;
@@ -73,7 +73,7 @@ function matchClass<Trip extends WaitingTrip, Driver extends FreeDriver>(
   now: Date,
 ): Match<Trip, Driver>[] {
   if (trips.length === 0 || drivers.length === 0) return [];
-  // An impossible pair costs 0 and any possible pair far less, so serving one more trip always pays.
+  // An impossible pair costs 0 and any possible pair far less, so serving one more trip always lowers the total.
   const matchReward = MAX_PICKUP_MINUTES * (Math.min(trips.length, drivers.length) + 1);
   const costs = trips.map((trip) => {
     const estimatePickup = createPickupEstimator(trip, now);
@@ -87,7 +87,7 @@ function matchClass<Trip extends WaitingTrip, Driver extends FreeDriver>(
   });
 }
 
-/** Serves as many trips as possible for the least total pickup time. When cars are short, old trips win. */
+/** Serves as many trips as possible for the least total pickup time. With too few cars, older trips take priority. */
 export function matchTrips<Trip extends WaitingTrip, Driver extends FreeDriver>(
   trips: Trip[],
   drivers: Driver[],

@@ -19,7 +19,7 @@ import { useServices } from '@/lib/services';
 export type OrderScope = 'upcoming' | 'past';
 
 /** The socket delivers changes at once. Polling covers a connection that has died unnoticed. */
-const BACKSTOP_POLL_INTERVAL_MS = 30_000;
+const FALLBACK_POLL_INTERVAL_MS = 30_000;
 const PAGE_SIZE = 30;
 const MAX_PREFETCHED_ORDER_COUNT = 10;
 /** An order that the socket reports as changed is fetched again sooner. */
@@ -37,7 +37,7 @@ export function useOrder(id: string) {
   return useQuery({
     ...createOrderQuery(api, id),
     refetchInterval: ({ state }) =>
-      state.data && isOrderOpen(state.data.state) ? BACKSTOP_POLL_INTERVAL_MS : false,
+      state.data && isOrderOpen(state.data.state) ? FALLBACK_POLL_INTERVAL_MS : false,
   });
 }
 
@@ -49,7 +49,7 @@ export function useOrderList(scope: OrderScope, purpose?: Purpose) {
       api.request('GET /orders', { query: { scope, purpose, cursor: pageParam, limit: PAGE_SIZE } }),
     ...CURSOR_PAGING,
     refetchInterval: ({ state }) =>
-      scope === 'upcoming' && state.data?.pages[0]?.items.length ? BACKSTOP_POLL_INTERVAL_MS : false,
+      scope === 'upcoming' && state.data?.pages[0]?.items.length ? FALLBACK_POLL_INTERVAL_MS : false,
   });
 }
 

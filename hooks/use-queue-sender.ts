@@ -14,7 +14,7 @@ export function useQueueSender<Item extends { id: string }>(
   const isOnline = useIsOnline();
   const senderRef = useRef<ReturnType<typeof startQueueSender>>(null);
   const onSendItem = useEffectEvent(sendItem);
-  const flushQueue = useCallback(() => void senderRef.current?.flush(), []);
+  const flushQueue = useCallback(() => void senderRef.current?.flushQueue(), []);
 
   useEffect(() => {
     if (token === null) return;

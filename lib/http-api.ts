@@ -70,7 +70,7 @@ export function createHttpApi(options: HttpApiOptions): Api {
     return response;
   }
 
-  async function send<Result>(
+  async function sendRequest<Result>(
     key: string,
     input: UntypedInput,
     readBody: (response: Response) => Promise<Result>,
@@ -96,9 +96,9 @@ export function createHttpApi(options: HttpApiOptions): Api {
   }
 
   return {
-    request: (key, ...[input]) => send(key, input ?? {}, (response) => response.json()),
+    request: (key, ...[input]) => sendRequest(key, input ?? {}, (response) => response.json()),
     download: (key, ...[input]) =>
-      send(key, input ?? {}, async (response) => ({
+      sendRequest(key, input ?? {}, async (response) => ({
         bytes: new Uint8Array(await response.arrayBuffer()),
         contentType: response.headers.get('content-type') ?? 'application/octet-stream',
       })),

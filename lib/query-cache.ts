@@ -24,7 +24,7 @@ export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
-        // The phone's opinion of the network is unreliable, so a request is always attempted.
+        // The network state that the OS reports is unreliable, so a request is always attempted.
         networkMode: 'always',
         staleTime: STALE_TIME_MS,
         // A timeout is not retried, because "Try again" must appear after 15 seconds.

@@ -68,7 +68,7 @@ async function createContext(options: ServerOptions): Promise<ServerContext> {
       // On a large database, compiling a query or starting workers for it takes longer than running it.
       options: '-c jit=off -c max_parallel_workers_per_gather=0',
       statement_timeout: STATEMENT_TIMEOUT_MS,
-      // Releases the row locks of a server that vanished in the middle of a transaction.
+      // Releases the row locks of a server that crashed in the middle of a transaction.
       idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     },
     (error) => logger.warn({ err: error }, 'Database connection lost'),

@@ -17,7 +17,7 @@ export function startQueueSender<Item extends { id: string }>(
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  async function flush(): Promise<void> {
+  async function flushQueue(): Promise<void> {
     const item = queue.getState().items[0];
     if (isSending || isStopped || !item) return;
     clearTimeout(retryTimeoutId);
@@ -25,7 +25,7 @@ export function startQueueSender<Item extends { id: string }>(
     try {
       await sendItem(item);
     } catch {
-      if (!isStopped) retryTimeoutId = setTimeout(flush, retryDelayMs);
+      if (!isStopped) retryTimeoutId = setTimeout(flushQueue, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       return;
     } finally {
@@ -36,11 +36,11 @@ export function startQueueSender<Item extends { id: string }>(
     queue.getState().removeWhere(({ id }) => id === item.id);
   }
 
-  const unsubscribe = queue.subscribe(flush);
-  void flush();
+  const unsubscribe = queue.subscribe(flushQueue);
+  void flushQueue();
 
   return {
-    flush,
+    flushQueue,
     stop() {
       isStopped = true;
       clearTimeout(retryTimeoutId);

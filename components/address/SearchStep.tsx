@@ -93,7 +93,7 @@ export function SearchStep({
     AccessibilityInfo.announceForAccessibility(place.label);
   }
 
-  async function chooseHighlightedOrFirst() {
+  async function submitSearch() {
     const highlightedPlace = listedPlaces[highlightedIndex];
     if (highlightedPlace) return onChoose(highlightedPlace);
     if (!search.isActive) return;
@@ -158,7 +158,7 @@ export function SearchStep({
         maxLength={MAX_ADDRESS_LENGTH}
         onChangeText={changeText}
         onKeyPress={moveHighlight}
-        onSubmitEditing={() => void chooseHighlightedOrFirst()}
+        onSubmitEditing={() => void submitSearch()}
         trailing={
           text !== '' && (
             <IconButton

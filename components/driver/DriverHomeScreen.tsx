@@ -36,7 +36,7 @@ export function DriverHomeScreen() {
     data: trips.filter((trip) => includesState(trip.state)),
   })).filter((section) => section.data.length > 0);
 
-  async function refresh() {
+  async function refreshTrips() {
     setIsRefreshing(true);
     await Promise.all([query.refetch(), driverQuery.refetch()]);
     setIsRefreshing(false);
@@ -62,7 +62,7 @@ export function DriverHomeScreen() {
         keyExtractor={(trip) => trip.id}
         contentContainerStyle={styles.content}
         refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.link} />
+          <RefreshControl refreshing={isRefreshing} onRefresh={refreshTrips} tintColor={colors.link} />
         }
         renderItem={({ item }) => (
           <Column style={styles.item}>
@@ -82,7 +82,7 @@ export function DriverHomeScreen() {
           </Column>
         }
         ListEmptyComponent={
-          <QueryState query={{ ...query, refetch: refresh }}>
+          <QueryState query={{ ...query, refetch: refreshTrips }}>
             {() => <EmptyState icon="car-sport" title={t('driver.empty.title')} message={emptyMessage} />}
           </QueryState>
         }

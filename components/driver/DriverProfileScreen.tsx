@@ -24,7 +24,7 @@ import { useDriver } from '@/hooks/driver';
 import { useFormat } from '@/hooks/use-format';
 import { formatPhone } from '@/lib/phone-text';
 
-function DriverDetails({ driver }: { driver: Driver }) {
+function DriverProfile({ driver }: { driver: Driver }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const getAnswer = (isTrue: boolean) => t(isTrue ? 'driver.profile.yes' : 'driver.profile.no');
@@ -96,7 +96,7 @@ export function DriverProfileScreen() {
         />
       }
     >
-      <QueryState query={query}>{(driver) => <DriverDetails driver={driver} />}</QueryState>
+      <QueryState query={query}>{(driver) => <DriverProfile driver={driver} />}</QueryState>
       <Section title={t('common.language')}>
         <LanguageSwitch />
       </Section>

@@ -105,7 +105,7 @@ function AssignedTrip({ trip, hasOtherActiveTrip }: { trip: DriverTrip; hasOther
           <DriverWishes
             key={order.wishes.map(({ id }) => id).join()}
             trip={trip}
-            showsError={blockedStartCount > 0}
+            hasError={blockedStartCount > 0}
           />
         </SubmitCountContext>
       )}

@@ -61,7 +61,7 @@ function WishRow({ wish, isNew, isConfirmed, checkbox }: WishRowProps) {
 }
 
 /** The wishes and their checklist. A tick can be undone until the last one, which confirms them all. */
-export function DriverWishes({ trip, showsError }: { trip: DriverTrip; showsError: boolean }) {
+export function DriverWishes({ trip, hasError }: { trip: DriverTrip; hasError: boolean }) {
   const { t } = useTranslation();
   const { newWishIds } = useWishChanges(trip);
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
@@ -80,7 +80,7 @@ export function DriverWishes({ trip, showsError }: { trip: DriverTrip; showsErro
 
   return (
     <Section title={t(hasChecklist ? 'driver.wishes.checklist' : 'driver.wishes.title')}>
-      <FieldError message={showsError && hasChecklist ? t('driver.wishes.checklistRequired') : null} />
+      <FieldError message={hasError && hasChecklist ? t('driver.wishes.checklistRequired') : null} />
       <ListGroup>
         {trip.order.wishes.map((wish) => (
           <WishRow

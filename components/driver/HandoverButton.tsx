@@ -11,7 +11,7 @@ import { enqueueTripAction } from '@/hooks/driver';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import type { HandoverReport } from '@/lib/trip-actions';
 
-function HandoverSheet({ trip, onClose }: { trip: DriverTrip; onClose: () => void }) {
+function HandoverReportSheet({ trip, onClose }: { trip: DriverTrip; onClose: () => void }) {
   const { t } = useTranslation();
   const wish = findWish(trip.order.wishes, 'nanny');
   const guardianName = wish?.guardianName;
@@ -70,7 +70,7 @@ export function HandoverButton({ trip }: { trip: DriverTrip }) {
   return (
     <>
       <Button label={t('driver.handover.action')} icon="people" onPress={() => setIsOpen(true)} />
-      {isOpen && <HandoverSheet trip={trip} onClose={() => setIsOpen(false)} />}
+      {isOpen && <HandoverReportSheet trip={trip} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

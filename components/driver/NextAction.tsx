@@ -18,7 +18,7 @@ import { playSuccessHaptic } from '@/lib/haptics';
 import { getServerNow } from '@/store/clock';
 import { getRecentPosition } from '@/store/location-sharing';
 import { HandoverButton } from './HandoverButton';
-import { getLoadKind, getNextStop, listUnconfirmedWishIds } from './trip-display';
+import { getWordingKey, getNextStop, listUnconfirmedWishIds } from './trip-display';
 
 /** The next action appears under the same finger, so a double tap would otherwise skip a state. */
 const DOUBLE_TAP_GUARD_MS = 1000;
@@ -90,7 +90,7 @@ export function NextAction({ trip, hasOtherActiveTrip, onChecklistRequired }: Ne
     );
   }
 
-  const label = t(`driver.${getLoadKind(trip)}.${nextState}`);
+  const label = t(`driver.${getWordingKey(trip)}.${nextState}`);
   return (
     <>
       {hasOtherActiveTrip && (

@@ -15,7 +15,7 @@ import { getPlaceSubtitle } from '@/lib/place-text';
 import { toServerTime } from '@/store/clock';
 import { useLocationSharing } from '@/store/location-sharing';
 import { showToast } from '@/store/toast';
-import { getLoadKind, getNextStop } from './trip-display';
+import { getWordingKey, getNextStop } from './trip-display';
 
 export function NextStopCard({ trip }: { trip: DriverTrip }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export function NextStopCard({ trip }: { trip: DriverTrip }) {
       <Column style={styles.details}>
         <Column gap="xs">
           <Text variant="label" color={colors.inkMuted}>
-            {t(`driver.${getLoadKind(trip)}.${isPickup ? 'pickup' : 'destination'}`)}
+            {t(`driver.${getWordingKey(trip)}.${isPickup ? 'pickup' : 'destination'}`)}
           </Text>
           <Text variant="title">{stop.label}</Text>
           {subtitle ? <Text color={colors.inkSecondary}>{subtitle}</Text> : null}

@@ -15,7 +15,7 @@ export const DRIVER_STATE_TONES: Record<TripState, Tone> = {
 };
 
 /** Selects the wording: a delivery's screens speak of a parcel. */
-export function getLoadKind({ order }: DriverTrip): 'parcel' | 'passenger' {
+export function getWordingKey({ order }: DriverTrip): 'parcel' | 'passenger' {
   return order.class === 'delivery' ? 'parcel' : 'passenger';
 }
 

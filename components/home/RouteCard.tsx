@@ -19,7 +19,7 @@ export function RouteCard({ origin, destination }: Record<RouteEnd, Place | null
   const updateDraft = useOrderDraft((state) => state.updateDraft);
   const [searchTarget, setSearchTarget] = useState<RouteEnd | null>(null);
 
-  function continueWith(changes: Partial<Record<RouteEnd, Place>>) {
+  function updateRoute(changes: Partial<Record<RouteEnd, Place>>) {
     const route = { origin, destination, ...changes };
     updateDraft(route);
     setSearchTarget(route.origin ? null : 'origin');
@@ -42,14 +42,14 @@ export function RouteCard({ origin, destination }: Record<RouteEnd, Place | null
           onPress={() => setSearchTarget('destination')}
         />
       </Card>
-      {origin && destination && <Button label={t('home.continueOrder')} onPress={() => continueWith({})} />}
-      <FavoriteChips onSelect={(place) => continueWith({ destination: place })} />
+      {origin && destination && <Button label={t('home.continueOrder')} onPress={() => updateRoute({})} />}
+      <FavoriteChips onSelect={(place) => updateRoute({ destination: place })} />
       {searchTarget && (
         <PassengerAddressSearch
           isVisible
           target={searchTarget}
           near={origin}
-          onSelect={(place) => continueWith({ [searchTarget]: place })}
+          onSelect={(place) => updateRoute({ [searchTarget]: place })}
           onClose={() => setSearchTarget(null)}
         />
       )}

@@ -3,8 +3,8 @@ import { getTurnAngle } from './map-geometry';
 import type { MapCar } from './map-props';
 
 export const TURN_DURATION_MS = 700;
-const MIN_GLIDE_DURATION_MS = 800;
-const MAX_GLIDE_DURATION_MS = 10_000;
+const MIN_MOTION_DURATION_MS = 800;
+const MAX_MOTION_DURATION_MS = 10_000;
 /** After a longer gap the car catches up at once instead of replaying the distance. */
 const MAX_CONTINUOUS_INTERVAL_MS = 25_000;
 /** A shorter move is GPS noise and gives no bearing. */
@@ -25,11 +25,11 @@ export interface CarMotion {
 }
 
 /** Matches the interval between fixes, so that a moving car does not pause between them. */
-function getGlideDuration(previousPositionAt: string | null, positionAt: string | null): number {
-  if (!previousPositionAt || !positionAt) return MIN_GLIDE_DURATION_MS;
+function getMotionDuration(previousPositionAt: string | null, positionAt: string | null): number {
+  if (!previousPositionAt || !positionAt) return MIN_MOTION_DURATION_MS;
   const intervalMs = Date.parse(positionAt) - Date.parse(previousPositionAt);
-  if (intervalMs > MAX_CONTINUOUS_INTERVAL_MS) return MIN_GLIDE_DURATION_MS;
-  return Math.min(Math.max(intervalMs, MIN_GLIDE_DURATION_MS), MAX_GLIDE_DURATION_MS);
+  if (intervalMs > MAX_CONTINUOUS_INTERVAL_MS) return MIN_MOTION_DURATION_MS;
+  return Math.min(Math.max(intervalMs, MIN_MOTION_DURATION_MS), MAX_MOTION_DURATION_MS);
 }
 
 export function getCarPose({ from, to, startedAtMs, durationMs }: CarMotion, nowMs: number): CarPose {
@@ -43,7 +43,7 @@ export function getCarPose({ from, to, startedAtMs, durationMs }: CarMotion, now
 }
 
 /**
- * Plans the glide from the car's current pose to `fix`. Returns `previous` when the car has not moved.
+ * Plans the motion from the car's current pose to `fix`. Returns `previous` when the car has not moved.
  * The target heading may lie outside 0–360, so that a linear interpolation takes the shortest turn.
  */
 export function planCarMotion(previous: CarMotion | undefined, fix: CarFix, nowMs: number): CarMotion {
@@ -64,6 +64,6 @@ export function planCarMotion(previous: CarMotion | undefined, fix: CarFix, nowM
     to: { lat, lng, heading: from.heading + getTurnAngle(from.heading, heading) },
     positionAt,
     startedAtMs: nowMs,
-    durationMs: getGlideDuration(previous.positionAt, positionAt),
+    durationMs: getMotionDuration(previous.positionAt, positionAt),
   };
 }

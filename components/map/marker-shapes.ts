@@ -14,9 +14,9 @@ export function createCircle(radius: number, fill: string) {
 
 function createSquare(halfSide: number, cornerRadius: number, fill: string) {
   const edge = 2 * (halfSide - cornerRadius);
-  const corner = (x: number, y: number) =>
+  const getCornerArc = (x: number, y: number) =>
     `a${cornerRadius} ${cornerRadius} 0 0 1 ${x * cornerRadius} ${y * cornerRadius}`;
-  const outline = `h${edge}${corner(1, 1)}v${edge}${corner(-1, 1)}h${-edge}${corner(-1, -1)}v${-edge}${corner(1, -1)}`;
+  const outline = `h${edge}${getCornerArc(1, 1)}v${edge}${getCornerArc(-1, 1)}h${-edge}${getCornerArc(-1, -1)}v${-edge}${getCornerArc(1, -1)}`;
   return { path: `M${cornerRadius - halfSide} ${-halfSide}${outline}Z`, fill };
 }
 

@@ -26,7 +26,7 @@ function TripWaiting({ order, trip }: TripProps) {
   return <WaitingMeter tariff={order.tariff} startedAt={trip.waitingStartedAt} />;
 }
 
-function TripCrew({ order, trip }: TripProps) {
+function TripStaff({ order, trip }: TripProps) {
   return (
     <>
       <DriverDetails trip={trip} serviceClass={order.class} action={<ChatButton tripId={trip.id} />} />
@@ -47,7 +47,7 @@ export function OrderCars({ order, ...selection }: TripSelection & { order: Orde
         renderDetails={(trip) => (
           <>
             {trip.state === 'done' && <TripRating order={order} trip={trip} />}
-            <TripCrew order={order} trip={trip} />
+            <TripStaff order={order} trip={trip} />
             <TripWaiting order={order} trip={trip} />
             {trip.driver && <Divider />}
             {trip.driver && <TripTimeline order={order} trip={trip} />}
@@ -64,7 +64,7 @@ export function OrderCars({ order, ...selection }: TripSelection & { order: Orde
     <>
       {(firstTrip.driver || hasNannyStatus(tripProps)) && (
         <Card>
-          <TripCrew {...tripProps} />
+          <TripStaff {...tripProps} />
         </Card>
       )}
       <TripWaiting {...tripProps} />

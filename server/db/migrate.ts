@@ -10,7 +10,7 @@ const migrations = Object.fromEntries(
   ]),
 );
 
-/** Brings the job queue's schema and the app's schema up to date. Concurrent callers take turns. */
+/** Brings the job queue's schema and the app's schema up to date. An advisory lock serializes callers. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   // A lost connection also rejects the running statement, which reports it.
   const pool = createPool({ connectionString: databaseUrl, max: 2 }, () => undefined);

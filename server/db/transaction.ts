@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 3;
 
 async function runAttempt<Result>(
   pool: pg.Pool,
-  work: (tx: Transaction) => Promise<Result>,
+  callback: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   const commitCallbacks: (() => void)[] = [];
@@ -23,7 +23,7 @@ async function runAttempt<Result>(
   let result: Result;
   try {
     await client.query('BEGIN');
-    result = await work({ db, client, afterCommit: (callback) => commitCallbacks.push(callback) });
+    result = await callback({ db, client, afterCommit: (callback) => commitCallbacks.push(callback) });
     await client.query('COMMIT');
   } catch (error) {
     await client.query('ROLLBACK').then(
@@ -39,16 +39,16 @@ async function runAttempt<Result>(
 }
 
 /**
- * Runs `work` in a READ COMMITTED transaction and retries it after a deadlock.
- * `work` must query through `tx` only: waiting for a second pooled connection can exhaust the pool.
+ * Runs `callback` in a READ COMMITTED transaction and retries it after a deadlock.
+ * `callback` must query through `tx` only: waiting for a second pooled connection can exhaust the pool.
  */
 export async function runTransaction<Result>(
   context: { pool: pg.Pool },
-  work: (tx: Transaction) => Promise<Result>,
+  callback: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await runAttempt(context.pool, work);
+      return await runAttempt(context.pool, callback);
     } catch (error) {
       const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
       if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;

@@ -86,14 +86,14 @@ export async function loadRouteConflicts(
   });
   if (rides.length === 0) return [];
 
-  const decidedRides = await executor.db
+  const storedRides = await executor.db
     .selectFrom('routeRides')
     .select('routeRequestId')
     .where((eb) => eb.or(rides.map(({ route, date }) => eb.and({ routeRequestId: route.id, date }))))
     .execute();
   return rides
     .map(({ route }) => route)
-    .filter((route) => !decidedRides.some((ride) => ride.routeRequestId === route.id));
+    .filter((route) => !storedRides.some((ride) => ride.routeRequestId === route.id));
 }
 
 export function createBookingConflictError(assignee: Assignee, { orderNumber }: Booking): DomainError {

@@ -12,7 +12,7 @@ export async function fillOrder(context: ServerContext, edit: OrderEdit): Promis
   const searchingTrips = order.trips.filter((trip) => trip.state === 'searching');
   if (!searchingTrips[0]) return;
 
-  // Fills take turns: each locks drivers in its own ranking order, so two at once would deadlock.
+  // Fills are serialized: each locks drivers in its own ranking order, so two at once would deadlock.
   await edit.tx.client.query(`SELECT pg_advisory_xact_lock(hashtext('kareta-fill-order'))`);
   const candidates = await listDriverCandidates(context, edit.tx, order, searchingTrips[0]);
   const freeDrivers = candidates.filter(

@@ -13,10 +13,10 @@ export const STAFF_COLUMNS = ['id', 'name', 'phone', 'isBlocked'] as const;
 /** Runs a change to the staff, reports a duplicate phone on its field, and refreshes every console. */
 export async function runStaffTransaction<Result>(
   context: ServerContext,
-  work: (tx: Transaction) => Promise<Result>,
+  callback: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   try {
-    const result = await runTransaction(context, work);
+    const result = await runTransaction(context, callback);
     context.realtime.publishInvalidation({ dispatchers: true, queryKey: ['dispatch'] });
     return result;
   } catch (error) {

@@ -16,7 +16,7 @@ function doWishesNeedAttention(order: OrderRecord): boolean {
 
 export function planDriverNotices(change: OrderChange): NoticeDraft[] {
   const { order, events } = change;
-  const draftNotices = (kind: keyof typeof DRIVER_TEXTS, driverIds: string[]) =>
+  const createDrafts = (kind: keyof typeof DRIVER_TEXTS, driverIds: string[]) =>
     driverIds.map((recipient) => ({
       recipient,
       kind,
@@ -28,10 +28,10 @@ export function planDriverNotices(change: OrderChange): NoticeDraft[] {
   const removedIds = events.flatMap((event) => event.details.previousDriverId ?? []);
   const currentIds = listDriverIds(order.trips.filter((trip) => isTripOpen(trip.state)));
   return [
-    ...draftNotices('driver_assigned', assignedIds),
-    ...draftNotices('driver_removed', removedIds),
-    ...draftNotices('cancelled', listDriverIds(listEventTrips(change, 'cancelled'))),
-    ...EDIT_TYPES.flatMap((type) => (findEvent(change, type) ? draftNotices(type, currentIds) : [])),
+    ...createDrafts('driver_assigned', assignedIds),
+    ...createDrafts('driver_removed', removedIds),
+    ...createDrafts('cancelled', listDriverIds(listEventTrips(change, 'cancelled'))),
+    ...EDIT_TYPES.flatMap((type) => (findEvent(change, type) ? createDrafts(type, currentIds) : [])),
   ];
 }
 

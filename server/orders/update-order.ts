@@ -50,7 +50,7 @@ export async function announceOrderChange(
 }
 
 /** Waiting and fare corrections leave the estimate unchanged, so the limit never stops a ride under way. */
-async function checkCompanyLimit(
+async function assertCompanyLimit(
   tx: Transaction,
   storedOrder: OrderRecord,
   order: OrderRecord,
@@ -90,7 +90,7 @@ async function editLockedOrder(
 
   order.state = deriveOrderState(order.trips, order.state === 'needs_dispatch');
   order.total = calculateOrderTotal(order.estimate, order.trips);
-  await checkCompanyLimit(tx, storedOrder, order);
+  await assertCompanyLimit(tx, storedOrder, order);
 
   const change = { order, actor, events };
   await saveOrderChange(tx, storedOrder, change, now);

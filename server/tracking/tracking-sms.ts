@@ -21,7 +21,7 @@ const MAX_SMS_PER_PHONE_PER_DAY = 8;
 const MAX_SMS_PER_BOOKER_PER_DAY = 50;
 
 /** The phone of the rider or the parcel's recipient, unless it is the booker's own. */
-function findFollowerPhone(order: OrderRecord): string | undefined {
+function findRecipientPhone(order: OrderRecord): string | undefined {
   const phone = order.delivery?.recipientPhone ?? order.rider?.phone;
   return phone === order.passenger?.phone ? undefined : phone;
 }
@@ -40,7 +40,7 @@ function findTripToAnnounce(change: OrderChange): TripRecord | undefined {
 }
 
 async function isWithinLimits(tx: Transaction, bookerId: string, phone: string, now: Date): Promise<boolean> {
-  // Concurrent orders to one phone take turns, so each counts the ones before it.
+  // The lock serializes orders to one phone, so each counts the ones before it.
   await tx.client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`tracking-sms-${phone}`]);
   const counts = await tx.db
     .selectFrom('trackingMessages')
@@ -71,7 +71,7 @@ export const trackingSmsJob: Job<{ tripId: string; driverId: string | null }> = 
     const order = await findOrderByTripId(context, tripId);
     const trip = order?.trips.find(({ id }) => id === tripId);
     if (!order?.passenger || !trip || trip.driverId !== driverId || !isTripOpen(trip.state)) return;
-    const phone = findFollowerPhone(order);
+    const phone = findRecipientPhone(order);
     const trackingUrl = getTrackingUrl(context.config.publicUrl, order);
     if (!phone || !trackingUrl) return;
     const { language } = order.passenger;
@@ -89,7 +89,7 @@ export async function enqueueTrackingSms(
   change: OrderChange,
 ): Promise<void> {
   const { id: orderId, profileId: bookerId } = change.order;
-  const phone = findFollowerPhone(change.order);
+  const phone = findRecipientPhone(change.order);
   const trip = findTripToAnnounce(change);
   if (!bookerId || !phone || !trip) return;
 

@@ -23,11 +23,11 @@ test('a car never turns by more than half a circle', () => {
   );
 });
 
-test('a fix that arrives during a glide continues from where the car is', () => {
-  const glide = planCarMotion(planCarMotion(undefined, buildFix(55.75, 0), 0), buildFix(55.752, 10), 0);
-  const nextGlide = planCarMotion(glide, buildFix(55.754, 20), 5000);
+test('a fix that arrives during a motion continues from where the car is', () => {
+  const motion = planCarMotion(planCarMotion(undefined, buildFix(55.75, 0), 0), buildFix(55.752, 10), 0);
+  const nextMotion = planCarMotion(motion, buildFix(55.754, 20), 5000);
 
-  expect(getCarPose(nextGlide, 5000).lat).toBeCloseTo(55.751, 6);
+  expect(getCarPose(nextMotion, 5000).lat).toBeCloseTo(55.751, 6);
 });
 
 test('a car with no reported heading faces its direction of travel', () => {

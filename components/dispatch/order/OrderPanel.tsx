@@ -10,13 +10,13 @@ import { isBeforeBoarding } from '@/domain/trip-state';
 import { useDispatchOrder } from '@/hooks/dispatch-orders';
 import type { OrderAction } from '../actions/order-action';
 import { OrderActionModal } from '../actions/OrderActionModal';
+import { AttentionBanners } from './AttentionBanners';
 import { CarsSection } from './CarsSection';
 import { ContactsSection } from './ContactsSection';
 import { HistorySection } from './HistorySection';
 import { NextActionBar } from './NextActionBar';
-import { OrderAlerts } from './OrderAlerts';
 import { OrderHeader } from './OrderHeader';
-import { PaymentSection, RouteSection, WishesSection } from './OrderSections';
+import { OrderPaymentSection, OrderRouteSection, OrderWishesSection } from './OrderSections';
 
 interface OrderPanelProps {
   orderId: string;
@@ -38,14 +38,14 @@ export function OrderPanel({ orderId, map, onClose }: OrderPanelProps) {
         <QueryState query={query} skeleton={<LoadingList height={140} />}>
           {(order) => (
             <>
-              <OrderAlerts order={order} />
+              <AttentionBanners order={order} />
               {needsUrgentCall && <ContactsSection order={order} />}
               {map}
-              <RouteSection order={order} onAction={setAction} />
+              <OrderRouteSection order={order} onAction={setAction} />
               <CarsSection order={order} onAction={setAction} />
               {!needsUrgentCall && <ContactsSection order={order} />}
-              <WishesSection order={order} onAction={setAction} />
-              <PaymentSection order={order} onAction={setAction} />
+              <OrderWishesSection order={order} onAction={setAction} />
+              <OrderPaymentSection order={order} onAction={setAction} />
               <HistorySection order={order} />
               {order.state !== 'needs_dispatch' &&
                 order.trips.some((trip) => isBeforeBoarding(trip.state)) && (

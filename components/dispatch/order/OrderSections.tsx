@@ -32,7 +32,7 @@ function EditButton({ label, onPress }: { label: string; onPress: () => void }) 
   );
 }
 
-export function RouteSection({ order, onAction }: OrderSectionProps) {
+export function OrderRouteSection({ order, onAction }: OrderSectionProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatDistance, formatDuration } = useFormat();
   const details = [
@@ -72,7 +72,7 @@ export function RouteSection({ order, onAction }: OrderSectionProps) {
   );
 }
 
-export function WishesSection({ order, onAction }: OrderSectionProps) {
+export function OrderWishesSection({ order, onAction }: OrderSectionProps) {
   const { t } = useTranslation();
   const isEditable = canEditWishes(order.trips);
   if (order.wishes.length === 0 && !isEditable) return null;
@@ -102,7 +102,7 @@ export function WishesSection({ order, onAction }: OrderSectionProps) {
   );
 }
 
-export function PaymentSection({ order, onAction }: OrderSectionProps) {
+export function OrderPaymentSection({ order, onAction }: OrderSectionProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const isEditable = canAmendOrder(order.trips) && order.passenger !== null;

@@ -24,7 +24,7 @@ export function createPlaceCollector() {
   const placesById = new Map<number, MergedPlace>();
 
   /** Returns the id of the merged place. */
-  function add(record: NamedPlaceRecord): number {
+  function addPlace(record: NamedPlaceRecord): number {
     const id = getPlaceId(record);
     const { lat, lng } = record;
     const merged = placesById.get(id);
@@ -47,7 +47,7 @@ export function createPlaceCollector() {
     return id;
   }
 
-  return { add, listPlaces: () => Array.from(placesById.values(), ({ place }) => place) };
+  return { addPlace, listPlaces: () => Array.from(placesById.values(), ({ place }) => place) };
 }
 
 export type PlaceCollector = ReturnType<typeof createPlaceCollector>;

@@ -12,7 +12,7 @@ function toHouseRow(collector: PlaceCollector, house: HouseRecord) {
   const kind = house.isStreetless ? 'town' : 'street';
   const { baseNumber, key } = parseStoredHouseNumber(number);
   return {
-    parent_id: collector.add({ kind, name: street, locality, settlementKey, lat, lng }),
+    parent_id: collector.addPlace({ kind, name: street, locality, settlementKey, lat, lng }),
     base_number: baseNumber,
     number_key: key,
     is_building: house.isBuilding ?? false,
@@ -59,7 +59,7 @@ export function replacePlaces(
       const houseRows = [];
       for (const record of records) {
         if (record.kind === 'house') houseRows.push(toHouseRow(collector, record));
-        else collector.add(record);
+        else collector.addPlace(record);
       }
       await insertRows(tx, 'staged_houses', houseRows);
     }

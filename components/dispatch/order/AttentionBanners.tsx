@@ -3,11 +3,11 @@ import { Banner } from '@/components/core/Banner';
 import { Column } from '@/components/core/Stack';
 import type { DispatchOrder } from '@/domain/contracts/dispatch-order';
 import { joinDetails } from '@/lib/text';
-import { listSearchingTrips } from '../actions/order-action';
-import { listAttentionItems, type AttentionItem } from '../attention';
+import { listSearchingTrips } from '@/components/dispatch/actions/order-action';
+import { listAttentionItems, type AttentionItem } from '@/components/dispatch/attention';
 
 /** What is wrong with the order and what to do about it. */
-export function OrderAlerts({ order }: { order: DispatchOrder }) {
+export function AttentionBanners({ order }: { order: DispatchOrder }) {
   const { t } = useTranslation();
   const items = listAttentionItems(order);
   const searchingTrips = listSearchingTrips(order);
