@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Skeleton } from '@/components/core/Skeleton';
@@ -10,6 +11,49 @@ import { useFormat } from '@/hooks/use-format';
 import { ClassCapacity } from './ClassCapacity';
 
 const COMPACT_WINDOW_WIDTH = 360;
+
+interface ClassOptionProps {
+  serviceClass: ServiceClass;
+  price: number | undefined;
+  isSelected: boolean;
+  isCompact: boolean;
+  loading: boolean | undefined;
+  onSelect: (serviceClass: ServiceClass) => void;
+}
+
+const ClassOption = memo(function ClassOption({
+  serviceClass,
+  price,
+  isSelected,
+  isCompact,
+  loading,
+  onSelect,
+}: ClassOptionProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(serviceClass)}
+      style={[styles.option, isCompact && styles.compact, isSelected && styles.selected]}
+    >
+      <CarIllustration serviceClass={serviceClass} width={isCompact ? 76 : 112} />
+      <View style={styles.texts}>
+        <View>
+          <Text variant="bodyStrong">{t(`catalog.class.${serviceClass}`)}</Text>
+          <ClassCapacity serviceClass={serviceClass} />
+        </View>
+        {price !== undefined && (
+          <Text variant="bodyStrong" color={isSelected ? colors.gold : colors.inkSecondary}>
+            {formatMoney(price)}
+          </Text>
+        )}
+        {loading && <Skeleton width={56} />}
+      </View>
+    </Touchable>
+  );
+});
 
 interface ClassPickerProps {
   value: ServiceClass;
@@ -28,38 +72,22 @@ export function ClassPicker({
   loading,
 }: ClassPickerProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
 
   return (
     <View role="radiogroup" aria-label={t('booking.class.title')} aria-busy={loading} style={styles.group}>
-      {classes.map((serviceClass) => {
-        const isSelected = serviceClass === value;
-        return (
-          <Touchable
-            key={serviceClass}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(serviceClass)}
-            style={[styles.option, isCompact && styles.compact, isSelected && styles.selected]}
-          >
-            <CarIllustration serviceClass={serviceClass} width={isCompact ? 76 : 112} />
-            <View style={styles.texts}>
-              <View>
-                <Text variant="bodyStrong">{t(`catalog.class.${serviceClass}`)}</Text>
-                <ClassCapacity serviceClass={serviceClass} />
-              </View>
-              {getPrice && (
-                <Text variant="bodyStrong" color={isSelected ? colors.gold : colors.inkSecondary}>
-                  {formatMoney(getPrice(serviceClass))}
-                </Text>
-              )}
-              {loading && <Skeleton width={56} />}
-            </View>
-          </Touchable>
-        );
-      })}
+      {classes.map((serviceClass) => (
+        <ClassOption
+          key={serviceClass}
+          serviceClass={serviceClass}
+          price={getPrice?.(serviceClass)}
+          isSelected={serviceClass === value}
+          isCompact={isCompact}
+          loading={loading}
+          onSelect={onChange}
+        />
+      ))}
     </View>
   );
 }

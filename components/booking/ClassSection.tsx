@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/core/Button';
@@ -7,24 +7,38 @@ import { CapacityBanner } from '@/components/wishes/CapacityBanner';
 import { space } from '@/constants/theme';
 import type { Quote } from '@/domain/contracts/orders';
 import type { BookedTariff } from '@/domain/contracts/tariffs';
+import type { ServiceClass } from '@/domain/enums';
 import { useFormat } from '@/hooks/use-format';
+import type { OrderDraft } from '@/lib/order-draft';
 import { estimateClassFare, filterWishesForClass } from '@/lib/order-request';
 import { ClassPicker } from './ClassPicker';
 import { ClassSheet } from './ClassSheet';
 import type { SectionProps } from './section-props';
 
-interface ClassSectionProps extends SectionProps {
+interface ClassSectionProps extends Pick<OrderDraft, 'serviceClass' | 'wishes' | 'carCount'> {
+  onChange: SectionProps['onChange'];
   quote: Quote | undefined;
   isQuoteLoading: boolean;
   tariff: BookedTariff | undefined;
 }
 
-export function ClassSection({ draft, onChange, quote, isQuoteLoading, tariff }: ClassSectionProps) {
+export const ClassSection = memo(function ClassSection({
+  serviceClass,
+  wishes,
+  carCount,
+  onChange,
+  quote,
+  isQuoteLoading,
+  tariff,
+}: ClassSectionProps) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { serviceClass, wishes } = draft;
-  const heading = t(draft.carCount > 1 ? 'booking.class.titlePerCar' : 'booking.class.title');
+  const chooseClass = useCallback(
+    (newClass: ServiceClass) => onChange({ serviceClass: newClass }),
+    [onChange],
+  );
+  const heading = t(carCount > 1 ? 'booking.class.titlePerCar' : 'booking.class.title');
   const routeLength = quote ? [formatDistance(quote.km), formatDuration(quote.minutes)] : [];
   const aboutButton = (
     <Button
@@ -41,14 +55,14 @@ export function ClassSection({ draft, onChange, quote, isQuoteLoading, tariff }:
     <Section title={[heading, ...routeLength].join(' · ')} action={aboutButton}>
       <ClassPicker
         value={serviceClass}
-        onChange={(newClass) => onChange({ serviceClass: newClass })}
+        onChange={chooseClass}
         getPrice={quote && ((pricedClass) => estimateClassFare(quote, pricedClass, wishes))}
         loading={isQuoteLoading}
       />
       <CapacityBanner
         serviceClass={serviceClass}
         wishes={filterWishesForClass(wishes, serviceClass)}
-        onChooseMinivan={() => onChange({ serviceClass: 'minivan' })}
+        onChooseMinivan={() => chooseClass('minivan')}
       />
       <ClassSheet
         visible={isSheetOpen}
@@ -58,7 +72,7 @@ export function ClassSection({ draft, onChange, quote, isQuoteLoading, tariff }:
       />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   aboutButton: { marginVertical: -space.sm, paddingHorizontal: space.xs },

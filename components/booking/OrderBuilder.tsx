@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '@/components/core/DeferredContent';
 import { Form } from '@/components/core/Form';
 import { ScreenBody } from '@/components/core/ScreenBody';
 import { Section } from '@/components/core/Section';
@@ -8,7 +9,6 @@ import { WishesSheet } from '@/components/wishes/WishesSheet';
 import type { PastDriver } from '@/domain/contracts/orders';
 import type { Place } from '@/domain/contracts/place';
 import type { WishCode } from '@/domain/enums';
-import { getReviewReasons } from '@/domain/order-state';
 import { estimateClassFare, filterWishesForClass } from '@/lib/order-request';
 import { ClassSection } from './ClassSection';
 import { DeliverySection } from './DeliverySection';
@@ -57,7 +57,11 @@ export function OrderBuilder({
   const { serviceClass, carCount } = draft;
   const isDelivery = serviceClass === 'delivery';
   const quote = quoteQuery.data;
-  const wishes = filterWishesForClass(draft.wishes, serviceClass);
+  const wishes = useMemo(
+    () => filterWishesForClass(draft.wishes, serviceClass),
+    [draft.wishes, serviceClass],
+  );
+  const changePickupTime = useCallback((scheduledAt: string | null) => onChange({ scheduledAt }), [onChange]);
   const sectionProps = { draft, onChange, getFieldError };
 
   const footer = (
@@ -71,53 +75,69 @@ export function OrderBuilder({
     <ScreenBody footer={footer}>
       <Form submitCount={submission.submitCount} onSubmit={submission.submit}>
         <RouteSection
-          {...sectionProps}
+          origin={draft.origin}
+          destination={draft.destination}
+          onChange={onChange}
+          getFieldError={getFieldError}
           favorites={favorites}
           recentPlaces={recentPlaces}
           canSaveFavorite={canSaveFavorite}
         />
-        <ClassSection {...sectionProps} quote={quote} isQuoteLoading={quoteQuery.isLoading} tariff={tariff} />
-        {isDelivery && <DeliverySection {...sectionProps} />}
-        <Section title={t('booking.time.title')}>
-          <PickupTimePicker
-            value={draft.scheduledAt}
-            onChange={(scheduledAt) => onChange({ scheduledAt })}
-            error={getFieldError('scheduledAt')}
-            preorderOnly={!isInServiceArea}
-          />
-        </Section>
-        <TransferSection {...sectionProps} onAddWish={(suggestedCode) => setWishesSheet({ suggestedCode })} />
-        <WishesCard
-          wishes={wishes}
+        <ClassSection
           serviceClass={serviceClass}
-          error={getFieldError('wishes')}
-          onEdit={() => setWishesSheet({})}
+          wishes={draft.wishes}
+          carCount={carCount}
+          onChange={onChange}
+          quote={quote}
+          isQuoteLoading={quoteQuery.isLoading}
+          tariff={tariff}
         />
-        <Section title={t('booking.payment.title')}>
-          <PaymentPicker
-            methods={paymentMethods}
-            value={paymentMethod?.id ?? null}
-            onChange={(paymentMethodId) => onChange({ paymentMethodId })}
-            error={paymentError}
-            costCenter={{
-              value: draft.costCenter,
-              onChangeText: (costCenter) => onChange({ costCenter }),
-              error: getFieldError('costCenter'),
-            }}
+        <DeferredContent>
+          {isDelivery && <DeliverySection {...sectionProps} />}
+          <Section title={t('booking.time.title')}>
+            <PickupTimePicker
+              value={draft.scheduledAt}
+              onChange={changePickupTime}
+              error={getFieldError('scheduledAt')}
+              preorderOnly={!isInServiceArea}
+            />
+          </Section>
+          <TransferSection
+            {...sectionProps}
+            onAddWish={(suggestedCode) => setWishesSheet({ suggestedCode })}
           />
-          {paymentAction}
-        </Section>
-        <DetailsSection {...sectionProps} />
-        {tariff && estimate !== undefined && (
-          <PriceSection
-            estimate={estimate}
-            tariff={tariff}
+          <WishesCard
             wishes={wishes}
-            carCount={carCount}
-            isDelivery={isDelivery}
-            reviewReasons={getReviewReasons({ carCount, isInServiceArea, wishes })}
+            serviceClass={serviceClass}
+            error={getFieldError('wishes')}
+            onEdit={() => setWishesSheet({})}
           />
-        )}
+          <Section title={t('booking.payment.title')}>
+            <PaymentPicker
+              methods={paymentMethods}
+              value={paymentMethod?.id ?? null}
+              onChange={(paymentMethodId) => onChange({ paymentMethodId })}
+              error={paymentError}
+              costCenter={{
+                value: draft.costCenter,
+                onChangeText: (costCenter) => onChange({ costCenter }),
+                error: getFieldError('costCenter'),
+              }}
+            />
+            {paymentAction}
+          </Section>
+          <DetailsSection {...sectionProps} />
+          {tariff && estimate !== undefined && (
+            <PriceSection
+              estimate={estimate}
+              tariff={tariff}
+              wishes={wishes}
+              carCount={carCount}
+              isDelivery={isDelivery}
+              isInServiceArea={isInServiceArea}
+            />
+          )}
+        </DeferredContent>
       </Form>
       <WishesSheet
         visible={wishesSheet !== null}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/core/Icon';
@@ -14,7 +15,10 @@ interface OrderSummaryLineProps {
 }
 
 /** The pickup time and who pays, kept beside the submit button while their sections are scrolled away. */
-export function OrderSummaryLine({ scheduledAt, paymentMethod }: OrderSummaryLineProps) {
+export const OrderSummaryLine = memo(function OrderSummaryLine({
+  scheduledAt,
+  paymentMethod,
+}: OrderSummaryLineProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const isCorporate = paymentMethod?.kind === 'corporate';
@@ -33,7 +37,7 @@ export function OrderSummaryLine({ scheduledAt, paymentMethod }: OrderSummaryLin
       )}
     </Row>
   );
-}
+});
 
 function SummaryItem({
   icon,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/core/Banner';
 import { DatePicker } from '@/components/core/DatePicker';
@@ -23,7 +24,12 @@ interface PickupTimePickerProps {
   preorderOnly?: boolean;
 }
 
-export function PickupTimePicker({ value, onChange, error, preorderOnly }: PickupTimePickerProps) {
+export const PickupTimePicker = memo(function PickupTimePicker({
+  value,
+  onChange,
+  error,
+  preorderOnly,
+}: PickupTimePickerProps) {
   const { t } = useTranslation();
   const { isMoscowTimeZone } = useFormat();
   const now = useNow(MINUTE_MS);
@@ -70,4 +76,4 @@ export function PickupTimePicker({ value, onChange, error, preorderOnly }: Picku
       )}
     </Column>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/core/Banner';
 import { Card } from '@/components/core/Card';
@@ -7,9 +8,9 @@ import { ReceiptLines } from '@/components/trips/ReceiptLines';
 import { colors } from '@/constants/theme';
 import type { BookedTariff } from '@/domain/contracts/tariffs';
 import type { WishRequest } from '@/domain/contracts/wish';
-import type { ReviewReason } from '@/domain/enums';
 import { itemizeEstimate } from '@/domain/fare';
 import { multiplyMoney } from '@/domain/money';
+import { getReviewReasons } from '@/domain/order-state';
 import { useFormat } from '@/hooks/use-format';
 
 interface PriceSectionProps {
@@ -18,19 +19,20 @@ interface PriceSectionProps {
   wishes: readonly WishRequest[];
   carCount: number;
   isDelivery: boolean;
-  reviewReasons: readonly ReviewReason[];
+  isInServiceArea: boolean;
 }
 
-export function PriceSection({
+export const PriceSection = memo(function PriceSection({
   estimate,
   tariff,
   wishes,
   carCount,
   isDelivery,
-  reviewReasons,
+  isInServiceArea,
 }: PriceSectionProps) {
   const { t } = useTranslation();
   const { formatMoney, formatDuration } = useFormat();
+  const reviewReasons = getReviewReasons({ carCount, isInServiceArea, wishes });
   return (
     <Section title={t('booking.price.title')}>
       <Card>
@@ -61,4 +63,4 @@ export function PriceSection({
       )}
     </Section>
   );
-}
+});

@@ -1,18 +1,21 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { AddressField } from '@/components/address/AddressField';
 import { AddressSearch } from '@/components/address/AddressSearch';
 import { ListGroup } from '@/components/core/ListGroup';
 import type { Place } from '@/domain/contracts/place';
 import type { SectionProps } from './section-props';
 
-interface RouteSectionProps extends SectionProps {
+interface RouteSectionProps extends Omit<SectionProps, 'draft'> {
+  origin: Place | null;
+  destination: Place | null;
   favorites: Place[] | undefined;
   recentPlaces: Place[] | undefined;
   canSaveFavorite: boolean | undefined;
 }
 
-export function RouteSection({
-  draft,
+export const RouteSection = memo(function RouteSection({
+  origin,
+  destination,
   onChange,
   getFieldError,
   favorites,
@@ -31,14 +34,14 @@ export function RouteSection({
       <ListGroup>
         <AddressField
           target="origin"
-          place={draft.origin}
+          place={origin}
           error={getFieldError('originPlace')}
           onPress={() => setSearchTarget('origin')}
-          onChange={(origin) => onChange({ origin })}
+          onChange={(place) => onChange({ origin: place })}
         />
         <AddressField
           target="destination"
-          place={draft.destination}
+          place={destination}
           error={getFieldError('destPlace')}
           onPress={() => setSearchTarget('destination')}
         />
@@ -49,7 +52,7 @@ export function RouteSection({
           target={searchTarget}
           favorites={favorites}
           recents={recentPlaces}
-          near={draft.origin}
+          near={origin}
           canSaveFavorite={canSaveFavorite}
           onSelect={handleSelect}
           onClose={() => setSearchTarget(null)}
@@ -57,4 +60,4 @@ export function RouteSection({
       )}
     </>
   );
-}
+});

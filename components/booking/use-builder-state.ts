@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '@/domain/contracts/payment-methods';
 import { MINUTE_MS } from '@/domain/moscow-time';
@@ -6,6 +7,7 @@ import { useTariffs } from '@/hooks/tariffs';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { useStableValue } from '@/hooks/use-stable-value';
 import { ApiError, getFieldErrors } from '@/lib/api-error';
 import type { OrderDraft } from '@/lib/order-draft';
 import { estimateClassFare, findPaymentMethod, isDraftInServiceArea } from '@/lib/order-request';
@@ -47,13 +49,17 @@ export function useBuilderState({ draft: storedDraft, onChange, paymentMethods, 
     refetchQuote: quoteQuery.refetch,
   });
 
+  const fieldErrors = useStableValue({ ...getFieldErrors(quoteQuery.error), ...submission.fieldErrors });
   /** Includes nested paths, so `wishes` also reports `wishes.0.driverId`. */
-  function getFieldError(path: string): string | undefined {
-    const errors = Object.entries({ ...getFieldErrors(quoteQuery.error), ...submission.fieldErrors });
-    return getFieldErrorText(
-      errors.find(([errorPath]) => errorPath === path || errorPath.startsWith(`${path}.`))?.[1],
-    );
-  }
+  const getFieldError = useCallback(
+    (path: string) => {
+      const errors = Object.entries(fieldErrors);
+      return getFieldErrorText(
+        errors.find(([errorPath]) => errorPath === path || errorPath.startsWith(`${path}.`))?.[1],
+      );
+    },
+    [fieldErrors, getFieldErrorText],
+  );
 
   function getPaymentError(): string | undefined {
     if (!paymentMethod) return t('booking.payment.required');

@@ -1,10 +1,10 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '@/constants/theme';
 
 /** The cobalt glow at the top of a screen. */
-export function Glow() {
+export const Glow = memo(function Glow() {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.glow}>
@@ -20,7 +20,7 @@ export function Glow() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 360, pointerEvents: 'none' },

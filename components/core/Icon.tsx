@@ -1,4 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import glyphs from '@/constants/icon-glyphs.json';
 import { colors } from '@/constants/theme';
@@ -19,13 +20,13 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible name. */
-export function Icon({ name, size = 20, color = colors.inkSecondary }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.inkSecondary }: IconProps) {
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
       <Glyph name={name} size={size} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },

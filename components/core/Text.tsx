@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { colors } from '@/constants/theme';
 import { MAX_FONT_SCALE, MAX_FONT_SCALES, textStyles, type TextVariant } from '@/constants/typography';
@@ -11,16 +12,24 @@ interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color = colors.ink, align, tabular, style, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = colors.ink,
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
-      style={[textStyles[variant], { color, textAlign: align }, tabular && styles.tabular, style]}
+      style={[styles[variant], { color, textAlign: align }, tabular && styles.tabular, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
+  ...textStyles,
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { DeferredContent } from '@/components/core/DeferredContent';
 import { IconButton } from '@/components/core/IconButton';
 import { mapColors } from '@/constants/map-colors';
 import { layout, space } from '@/constants/theme';
 import type { Coordinates } from '@/domain/geometry';
 import { useNow } from '@/hooks/use-now';
+import { useStableValue } from '@/hooks/use-stable-value';
 import { isPositionStale } from './map-cars';
 import { createArc, getBounds } from './map-geometry';
 import type { CanvasCar, MapCar, MapPadding, MapPin, MapRoute } from './map-props';
 import { MapCanvas } from './MapCanvas';
-import { useStableValue } from './use-stable-value';
 
 /** Keeps a marker and its tag at the edge of the fitted area fully visible. */
 const MARKER_MARGIN = 44;
@@ -83,17 +84,19 @@ export function RideMap(props: RideMapProps) {
 
   return (
     <View style={[styles.map, props.style]} testID="ride-map">
-      <MapCanvas
-        {...scene}
-        selectedCarId={props.selectedCarId ?? null}
-        isFollowing={following.isActive}
-        coveredBottom={bottom}
-        isInteractive={isInteractive}
-        accessibilityLabel={props.accessibilityLabel ?? t('map.title')}
-        onSelectCar={props.onSelectCar}
-        onUserMove={() => following.isActive && setFollowing({ focusKey, isActive: false })}
-        onCenterChange={props.onCenterChange}
-      />
+      <DeferredContent>
+        <MapCanvas
+          {...scene}
+          selectedCarId={props.selectedCarId ?? null}
+          isFollowing={following.isActive}
+          coveredBottom={bottom}
+          isInteractive={isInteractive}
+          accessibilityLabel={props.accessibilityLabel ?? t('map.title')}
+          onSelectCar={props.onSelectCar}
+          onUserMove={() => following.isActive && setFollowing({ focusKey, isActive: false })}
+          onCenterChange={props.onCenterChange}
+        />
+      </DeferredContent>
       {!following.isActive && (
         <IconButton
           icon="locate"

@@ -62,7 +62,8 @@ export function NewRouteScreen() {
       <Form submitCount={form.submitCount} onSubmit={form.submit}>
         <RouteSection
           canSaveFavorite
-          draft={draft}
+          origin={draft.origin}
+          destination={draft.destination}
           favorites={favorites}
           recentPlaces={recentPlaces}
           getFieldError={getFieldError}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeferredContent } from '@/components/core/DeferredContent';
 import { Icon } from '@/components/core/Icon';
 import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
@@ -82,7 +83,7 @@ export function RideLayout({ order, leading, actions, children }: RideLayoutProp
             <Icon name={isMapExpanded ? 'chevron-up' : 'chevron-down'} color={colors.inkMuted} />
           </Touchable>
           <Column gap="xl" style={[styles.content, { paddingBottom: insets.bottom + space.xxl }]}>
-            {children(selection)}
+            <DeferredContent>{children(selection)}</DeferredContent>
           </Column>
         </View>
       </ScrollView>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/core/IconTile';
 import { Icon } from '@/components/core/Icon';
@@ -15,7 +16,7 @@ interface WishListProps {
   confirmedWishIds?: readonly string[];
 }
 
-export function WishList({ wishes, confirmedWishIds = [] }: WishListProps) {
+export const WishList = memo(function WishList({ wishes, confirmedWishIds = [] }: WishListProps) {
   const { t } = useTranslation();
   const { getWishTitle, getWishDetails } = useWishText();
   return (
@@ -53,4 +54,4 @@ export function WishList({ wishes, confirmedWishIds = [] }: WishListProps) {
       })}
     </Column>
   );
-}
+});

@@ -59,7 +59,8 @@ export function AmendSheet({ order, onClose }: OrderActionProps) {
       onClose={onClose}
     >
       <RouteSection
-        draft={draft}
+        origin={draft.origin}
+        destination={draft.destination}
         favorites={caller?.favorites}
         recentPlaces={caller?.recentPlaces}
         canSaveFavorite={false}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { createOrderDraft, type OrderDraft } from '@/lib/order-draft';
 
 const EMPTY_DRAFT = createOrderDraft();
@@ -7,12 +7,15 @@ const EMPTY_DRAFT = createOrderDraft();
 export function useCallerDraft(phone = '') {
   const [drafts, setDrafts] = useState<Record<string, OrderDraft>>({});
 
-  function updateDraft(changes: Partial<OrderDraft>): void {
-    setDrafts((previousDrafts) => ({
-      ...previousDrafts,
-      [phone]: { ...(previousDrafts[phone] ?? EMPTY_DRAFT), ...changes },
-    }));
-  }
+  const updateDraft = useCallback(
+    (changes: Partial<OrderDraft>) => {
+      setDrafts((previousDrafts) => ({
+        ...previousDrafts,
+        [phone]: { ...(previousDrafts[phone] ?? EMPTY_DRAFT), ...changes },
+      }));
+    },
+    [phone],
+  );
 
   return { draft: drafts[phone] ?? EMPTY_DRAFT, updateDraft };
 }

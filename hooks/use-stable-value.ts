@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
-/** Returns the previous reference while `value` is deeply equal to it, so the map redraws only real changes. */
+/** Returns the previous reference while `value` is deeply equal to it, so that memoized work is skipped. */
 export function useStableValue<Value extends object | null>(value: Value): Value {
   const [previous, setPrevious] = useState(value);
   const stableValue = replaceEqualDeep(previous, value);
