@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 3;
 
 async function runAttempt<Result>(
   pool: pg.Pool,
-  callback: (tx: Transaction) => Promise<Result>,
+  runStatements: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   const commitCallbacks: (() => void)[] = [];
@@ -23,7 +23,7 @@ async function runAttempt<Result>(
   let result: Result;
   try {
     await client.query('BEGIN');
-    result = await callback({ db, client, afterCommit: (callback) => commitCallbacks.push(callback) });
+    result = await runStatements({ db, client, afterCommit: (callback) => commitCallbacks.push(callback) });
     await client.query('COMMIT');
   } catch (error) {
     await client.query('ROLLBACK').then(
@@ -39,16 +39,16 @@ async function runAttempt<Result>(
 }
 
 /**
- * Runs `callback` in a READ COMMITTED transaction and retries it after a deadlock.
- * `callback` must query through `tx` only: waiting for a second pooled connection can exhaust the pool.
+ * Runs `runStatements` in a READ COMMITTED transaction and retries it after a deadlock.
+ * `runStatements` must query through `tx` only: waiting for a second pooled connection can exhaust the pool.
  */
 export async function runTransaction<Result>(
   context: { pool: pg.Pool },
-  callback: (tx: Transaction) => Promise<Result>,
+  runStatements: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await runAttempt(context.pool, callback);
+      return await runAttempt(context.pool, runStatements);
     } catch (error) {
       const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
       if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;

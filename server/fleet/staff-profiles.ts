@@ -13,10 +13,10 @@ export const STAFF_COLUMNS = ['id', 'name', 'phone', 'isBlocked'] as const;
 /** Runs a change to the staff, reports a duplicate phone on its field, and refreshes every console. */
 export async function runStaffTransaction<Result>(
   context: ServerContext,
-  callback: (tx: Transaction) => Promise<Result>,
+  runStatements: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   try {
-    const result = await runTransaction(context, callback);
+    const result = await runTransaction(context, runStatements);
     context.realtime.publishInvalidation({ dispatchers: true, queryKey: ['dispatch'] });
     return result;
   } catch (error) {

@@ -4,7 +4,7 @@ import type { CanvasCar } from '@/components/map/map-props';
 
 const FRAME_INTERVAL_MS = 40;
 
-/** The car's pose as it glides to each new fix. With `isAnimated` false, the fix itself. */
+/** The car's pose as it moves to each new fix. With `isAnimated` false, the fix itself. */
 export function useCarPose({ lat, lng, heading, positionAt }: CanvasCar, isAnimated: boolean): CarPose {
   const motionRef = useRef<CarMotion | undefined>(undefined);
   const fixPose = { lat, lng, heading: heading ?? 0 };
