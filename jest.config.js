@@ -1,3 +1,6 @@
+// Not Moscow's zone, so that a use of local time fails on every machine.
+process.env.TZ = 'UTC';
+
 function createProject(platform) {
   // Jest accepts watchPlugins only at the top level.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
 import { createInProcessRealtime } from '@/dev/in-process-realtime';
 import type { TripUpdate } from '@/domain/contracts/socket-events';
@@ -15,7 +15,6 @@ const UPDATE: TripUpdate = {
   positionAt: '2027-01-15T07:00:20.000Z',
 };
 
-beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.clearAllTimers());
 
 function observeQuery(queryKey: QueryKey) {

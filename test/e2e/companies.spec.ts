@@ -1,8 +1,11 @@
 import { readSheet } from 'read-excel-file/node';
+import { TEST_START_TIME } from '@/test/server/support/clock';
 import { createCompanyAccount } from '@/test/server/support/company-accounts';
 import { createRide } from '@/test/server/support/orders';
 import { createDispatcher, createPassenger } from '@/test/server/support/users';
 import { expect, test } from './support/fixtures';
+
+test.use({ serverOptions: { startTime: TEST_START_TIME } });
 
 test('an employee links a new company and the accountant gets the month’s statement', async ({
   openApp,

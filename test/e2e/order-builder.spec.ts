@@ -148,13 +148,12 @@ test('the builder and the wishes sheet work from the keyboard', async ({ openBui
 });
 
 test.describe('with its own clock and tariffs', () => {
-  test.use({ serverOptions: {} });
   const nextYear = new Date().getUTCFullYear() + 1;
+  test.use({ serverOptions: { startTime: new Date(`${nextYear}-01-10T12:00:00+03:00`) } });
 
   test('acceptance 4: a pre-order 10 minutes ahead is blocked', async ({ openBuilder, server }) => {
-    server.clock.set(`${nextYear}-01-10T12:00:00+03:00`);
     const passenger = await createPassenger(server);
-    const page = await openBuilder(passenger, {}, { clock: server.clock });
+    const page = await openBuilder(passenger);
     await choosePickupTime(page, '12', '10');
     await expect(page.getByLabel('Date')).toHaveValue(`${nextYear}-01-10`);
     await getSubmitButton(page).click();
@@ -168,9 +167,8 @@ test.describe('with its own clock and tariffs', () => {
     openBuilder,
     server,
   }) => {
-    server.clock.set(`${nextYear}-01-10T12:00:00+03:00`);
     const passenger = await createPassenger(server);
-    const page = await openBuilder(passenger, {}, { clock: server.clock, timezoneId: 'Europe/London' });
+    const page = await openBuilder(passenger, {}, { timezoneId: 'Europe/London' });
     await choosePickupTime(page, '01', '30');
     await page.getByLabel('Date').selectOption(`${nextYear}-01-15`);
     await expect(page.getByText('Moscow time')).toBeVisible();

@@ -1,9 +1,10 @@
+import { TEST_START_TIME } from '@/test/server/support/clock';
 import { activateRoute, requestRoute } from '@/test/server/support/regular-routes';
 import { createDispatcher, createDriver, createPassenger, generatePhone } from '@/test/server/support/users';
 import { chooseAddress } from './support/address-search';
 import { expect, test } from './support/fixtures';
 
-test.use({ serverOptions: {} });
+test.use({ serverOptions: { startTime: TEST_START_TIME } });
 
 const pressButton = (scope, name) => scope.getByRole('button', { name }).click();
 const listUpcomingOrders = async (passenger) =>

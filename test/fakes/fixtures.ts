@@ -8,6 +8,9 @@ import type { BookedTariff } from '@/domain/contracts/tariffs';
 import type { Wish, WishRequest } from '@/domain/contracts/wish';
 import { PLACES } from '@/test/server/support/places';
 
+/** The time at which each Jest test starts. */
+export const FIXTURE_TIME = '2027-01-15T07:00:00.000Z';
+
 export const IDS = {
   passenger: '00000000-0000-4000-8000-000000000001',
   driver: '00000000-0000-4000-8000-000000000002',
@@ -72,11 +75,15 @@ export function buildWish(request: WishRequest): Wish {
 
 /** Assigned by default. A `searching` trip has no driver. */
 export function buildTrip({ state = 'assigned', ...overrides }: Partial<Trip> = {}): Trip {
-  const now = new Date().toISOString();
   const assignment =
     state === 'searching'
       ? { driverId: null, driver: null, car: null, plate: null, assignedAt: null }
-      : { driverId: IDS.driver, driver: { ...CONTACTS.driver, rating: 4.9 }, ...CAR, assignedAt: now };
+      : {
+          driverId: IDS.driver,
+          driver: { ...CONTACTS.driver, rating: 4.9 },
+          ...CAR,
+          assignedAt: FIXTURE_TIME,
+        };
   return {
     id: IDS.trip,
     orderId: IDS.order,
@@ -101,7 +108,7 @@ export function buildTrip({ state = 'assigned', ...overrides }: Partial<Trip> = 
     waitingStartedAt: null,
     onTripAt: null,
     finishedAt: null,
-    updatedAt: now,
+    updatedAt: FIXTURE_TIME,
     ...overrides,
   };
 }
@@ -121,7 +128,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     estimate: 2865,
     total: 2865,
     wishes: [],
-    createdAt: new Date().toISOString(),
+    createdAt: FIXTURE_TIME,
     km: 34,
     minutes: 45,
     routeSource: 'estimate',

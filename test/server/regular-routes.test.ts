@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addCalendarDays, createMoscowInstant, getIsoWeekday, getMoscowDate } from '@/domain/moscow-time';
+import { addCalendarDays, createMoscowInstant, getMoscowDate } from '@/domain/moscow-time';
 import { regularRidesJob } from '@/server/regular-routes/jobs';
+import { TEST_START_DATE } from './support/clock';
 import {
   assignDriver,
   createEmployee,
@@ -15,13 +16,11 @@ import { setUpServer } from './support/set-up-server';
 import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
 
 const server = setUpServer();
-const today = getMoscowDate(new Date());
-const sunday = addCalendarDays(today, 14 - getIsoWeekday(today));
+const sunday = TEST_START_DATE;
 const [monday, tuesday, wednesday] = [1, 2, 3].map((dayCount) => addCalendarDays(sunday, dayCount));
 let passenger, dispatcher, driver;
 
 beforeEach(async () => {
-  server.clock.set(createMoscowInstant(sunday, '12:00'));
   passenger = await createPassenger(server);
   dispatcher = await createDispatcher(server);
   driver = await createDriver(server);

@@ -2,13 +2,14 @@ import { readSheet } from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { sumMoney } from '@/domain/money';
 import { createMoscowInstant, getMoscowMonth, getMoscowMonthRange } from '@/domain/moscow-time';
+import { TEST_START_TIME } from './support/clock';
 import { createCompanyAccount } from './support/company-accounts';
 import { createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
 
 const server = setUpServer();
-const PREVIOUS_MONTH = getMoscowMonth(new Date());
+const PREVIOUS_MONTH = getMoscowMonth(TEST_START_TIME);
 const MONTH = getMoscowMonth(getMoscowMonthRange(PREVIOUS_MONTH).end);
 
 /** Sets the clock to 00:30 in Moscow on the 1st, when the UTC date is still in the previous month. */

@@ -1,5 +1,6 @@
 import { beforeEach, jest } from '@jest/globals';
 import { resetFakeLocation } from '@/test/fakes/expo-location';
+import { FIXTURE_TIME } from '@/test/fakes/fixtures';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -12,4 +13,7 @@ jest.mock('expo-location', () => jest.requireActual('@/test/fakes/expo-location'
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual<Crypto>('node:crypto').randomUUID }));
 
-beforeEach(resetFakeLocation);
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(FIXTURE_TIME) });
+  resetFakeLocation();
+});

@@ -9,6 +9,7 @@ import { createTranslator } from '@/test/fakes/translations';
 import { startTestServer, type TestServer, type TestServerOptions } from '@/test/server/support/test-server';
 import type { TestUser } from '@/test/server/support/users';
 import { recordPageProblems, takePageProblems } from './page-problems';
+import { overrideDateHeader } from './server-clock';
 import { routeBundlerRequests, withWebDirectory } from './web-app';
 
 export { expect } from '@playwright/test';
@@ -70,7 +71,7 @@ export const test = baseTest.extend<TestFixtures, { webDirectory: string; worker
   language: ({ locale }, provide) => provide(locale?.startsWith('ru') ? 'ru' : 'en'),
   t: ({ language }, provide) => provide(createTranslator(language)),
 
-  async openApp({ browser, server, language }, provide, testInfo) {
+  async openApp({ browser, server, serverOptions, language }, provide, testInfo) {
     const pages: Page[] = [];
     await provide(async (user, path = '/', { position, ...options } = {}) => {
       const session = user && {
@@ -93,6 +94,7 @@ export const test = baseTest.extend<TestFixtures, { webDirectory: string; worker
       const page = await context.newPage();
       pages.push(page);
       recordPageProblems(page, server.url);
+      if (serverOptions?.startTime) await overrideDateHeader(server, page);
       await page.goto(path);
       return page;
     });

@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { buildStoredDraft } from '@/test/fakes/order-draft';
 import type { OrderDraft } from '@/lib/order-draft';
-import type { TestClock } from '@/test/server/support/clock';
 import type { TestPassenger } from '@/test/server/support/users';
 import { expect, test as baseTest } from './fixtures';
 
@@ -10,32 +9,20 @@ export { expect } from './fixtures';
 type OpenBuilder = (
   passenger: TestPassenger,
   draft?: Partial<OrderDraft>,
-  options?: { timezoneId?: string; clock?: TestClock },
+  options?: { timezoneId?: string },
 ) => Promise<Page>;
-
-/** The app takes the time from the Date header, which Node fills from the real clock. */
-function overrideDateHeader(page: Page, clock: TestClock) {
-  return page.route('**/api/**', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, headers: { ...response.headers(), date: clock.now().toUTCString() } });
-  });
-}
 
 export const test = baseTest.extend<{ openBuilder: OpenBuilder }>({
   /** Opens the builder on a stored draft, by default from Тверская 7 to Шереметьево, and waits for the price. */
   async openBuilder({ openApp }, provide) {
-    const pages: Page[] = [];
-    await provide(async (passenger, draft, { clock, ...options } = {}) => {
+    await provide(async (passenger, draft, options) => {
       // This page has the app's origin without loading the app.
       const page = await openApp(passenger, '/api/health', options);
-      pages.push(page);
       await page.evaluate((entries) => void Object.assign(localStorage, entries), buildStoredDraft(draft));
-      if (clock) await overrideDateHeader(page, clock);
       await page.goto('/order/new');
       await expect(getSubmitButton(page)).toContainText('₽');
       return page;
     });
-    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
   },
 });
 

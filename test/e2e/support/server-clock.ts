@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { milliseconds, type Duration } from 'date-fns';
 import type { TestServer } from '@/test/server/support/test-server';
 
-/** Moves the server's and the page's clocks together. Node's Date header, which the app follows, is real time. */
-export async function advanceServerClock(server: TestServer, page: Page, duration: Duration): Promise<void> {
+/** The app takes the time from the Date header, which Node fills from the real clock. */
+export async function overrideDateHeader(server: TestServer, page: Page): Promise<void> {
   await page.route('**/api/**', async (route) => {
     try {
       const response = await route.fetch();
@@ -15,6 +15,11 @@ export async function advanceServerClock(server: TestServer, page: Page, duratio
       // The test ended while a poll was in flight.
     }
   });
+}
+
+/** Moves the server's and the page's clocks together. */
+export async function advanceServerClock(server: TestServer, page: Page, duration: Duration): Promise<void> {
+  await overrideDateHeader(server, page);
   server.clock.advance(duration);
   // page.clock would also restart performance.now(), which running animations rely on to be monotonic.
   await page.evaluate((offsetMs) => {

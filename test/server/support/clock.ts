@@ -1,11 +1,19 @@
 import { milliseconds } from 'date-fns/milliseconds';
 import type { Duration } from 'date-fns';
+import { addCalendarDays, createMoscowInstant, getIsoWeekday } from '@/domain/moscow-time';
 
 export type TestClock = ReturnType<typeof createTestClock>;
 
-/** Starts at the real time and keeps ticking until it is frozen. */
-export function createTestClock() {
-  let offsetMs = 0;
+const NEXT_JANUARY_10 = `${new Date().getUTCFullYear() + 1}-01-10`;
+
+/** A Sunday in mid-January. It is in the future, because new jobs are dated by the database's real clock. */
+export const TEST_START_DATE = addCalendarDays(NEXT_JANUARY_10, 7 - getIsoWeekday(NEXT_JANUARY_10));
+export const TEST_START_TIME = createMoscowInstant(TEST_START_DATE, '12:00');
+
+/** Keeps ticking from `startTime` until it is frozen. `reset` undoes `advance`, `set` and `freeze`. */
+export function createTestClock(startTime?: Date) {
+  const initialOffsetMs = startTime ? startTime.getTime() - Date.now() : 0;
+  let offsetMs = initialOffsetMs;
   let frozenRealTime: number | null = null;
   const getRealTime = () => frozenRealTime ?? Date.now();
   const now = () => new Date(getRealTime() + offsetMs);
@@ -24,7 +32,7 @@ export function createTestClock() {
       frozenRealTime = getRealTime();
     },
     reset() {
-      offsetMs = 0;
+      offsetMs = initialOffsetMs;
       frozenRealTime = null;
     },
   };

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { NewRentalRequest } from '@/domain/contracts/rentals';
-import { addCalendarDays, getMoscowDate } from '@/domain/moscow-time';
+import { addCalendarDays } from '@/domain/moscow-time';
+import { TEST_START_DATE } from './clock';
 import type { TestUser } from './users';
 
-const START_DATE = addCalendarDays(getMoscowDate(new Date()), 14);
+const START_DATE = addCalendarDays(TEST_START_DATE, 14);
 
 export function requestRental(
   passenger: TestUser,

@@ -22,6 +22,8 @@ export interface TestServerOptions extends Omit<ServerOptions, 'config' | 'sms' 
   settings?: Environment;
   /** Starts a second server of the same cluster, sharing the database, clock and SMS inbox. */
   peer?: TestServer;
+  /** The initial time of `clock`. Defaults to the real time. */
+  startTime?: Date;
 }
 
 export interface TestServer {
@@ -40,10 +42,11 @@ export interface TestServer {
 export async function startTestServer({
   settings,
   peer,
+  startTime,
   ...options
 }: TestServerOptions = {}): Promise<TestServer> {
   const database = peer?.database ?? (await createTestDatabase());
-  const clock = peer?.clock ?? createTestClock();
+  const clock = peer?.clock ?? createTestClock(startTime);
   const sms = peer?.sms ?? createSmsInbox();
   const config = loadConfig({ ...TEST_SETTINGS, DATABASE_URL: database.url, ...settings });
   const { port, context, stop } = await startServer({
