@@ -9,7 +9,7 @@ import { createTestDatabase } from '@/test/server/support/database';
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { setUpServer } from '@/test/server/support/set-up-server';
 import { startTestServer, type TestServer } from '@/test/server/support/test-server';
-import type { TestPassenger } from '@/test/server/support/users';
+import { createPassenger, type TestPassenger } from '@/test/server/support/users';
 
 const runProgram = promisify(execFile);
 const server = setUpServer();
@@ -61,5 +61,7 @@ test('a pending reminder is still sent after a restore', async () => {
 
 test('order numbers continue after a restore', async () => {
   const [latestOrder] = await loadOrders(passenger);
-  expect((await createOrder(restoredPassenger)).number).toBeGreaterThan(latestOrder.number);
+  expect((await createOrder(await createPassenger(restoredServer))).number).toBeGreaterThan(
+    latestOrder.number,
+  );
 });

@@ -25,8 +25,9 @@ const createTripId = async (overrides) => (await createOrder(passenger, override
 
 describe('filling an order', () => {
   it('leaves one of 12 cars searching, with the reason, when 11 drivers are free', async () => {
-    for (let index = 0; index < 11; index++) await createDriver(server);
-    const { id } = await createOrder(passenger, { carCount: 12 });
+    // No other test in this file creates a driver of this class.
+    for (let index = 0; index < 11; index++) await createDriver(server, { class: 'minivan' });
+    const { id } = await createOrder(passenger, { class: 'minivan', carCount: 12 });
     await approveOrder(dispatcher, id);
 
     await dispatcher.api.request('POST /dispatch/orders/:id/fill', { params: { id } });

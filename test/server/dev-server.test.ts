@@ -73,7 +73,10 @@ test('a simulated driver sets off and reports a position', async () => {
 
 test('a second start does not seed again', async () => {
   await ensureDemoData(server.context.config);
-  const { rowCount } = await server.context.pool.query(`SELECT 1 FROM orders WHERE state = 'completed'`);
+  // The time limit excludes a ride that the simulated fleet finishes during this run.
+  const { rowCount } = await server.context.pool.query(
+    `SELECT 1 FROM orders WHERE state = 'completed' AND created_at < now() - interval '1 hour'`,
+  );
   expect(rowCount).toBe(PAST_RIDES.length);
 });
 

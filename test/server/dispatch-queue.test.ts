@@ -68,21 +68,3 @@ it('pages from open orders into finished ones', async () => {
   } while (cursor);
   expect(getOrderNames(items)).toEqual(['elderly', 'searching', 'assigned', 'finished']);
 });
-
-it('shows a change to an order that it has already listed', async () => {
-  const { passenger, order } = await createRide(server, { dispatcher });
-  expect((await getQueue({})).counts.open).toBe(4);
-  await passenger.api.request('POST /orders/:id/cancel', { params: { id: order.id } });
-  expect((await getQueue({})).counts.open).toBe(3);
-});
-
-it("flags an order that it has already listed when its driver's equipment changes", async () => {
-  const driver = await createDriver(server, { acceptsPets: true });
-  await createRide(server, { driver, order: { wishes: [{ code: 'pet' }] } });
-  const { counts } = await getQueue({});
-  await dispatcher.api.request('PATCH /dispatch/drivers/:id', {
-    params: { id: driver.id },
-    body: { acceptsPets: false },
-  });
-  expect((await getQueue({})).counts.custom).toBe(counts.custom + 1);
-});

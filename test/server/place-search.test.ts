@@ -11,19 +11,25 @@ import { buildSampleRegion, KHIMKI, PODOLSK } from './support/sample-region';
 import { setUpServer } from './support/set-up-server';
 import { createPassenger } from './support/users';
 
-const server = setUpServer();
 const directory = setUpTemporaryDirectory();
 let passenger;
 
-beforeAll(async () => {
-  passenger = await createPassenger(server);
-});
+/** Gives the enclosing suite its own server, to which `passenger` then sends the queries. */
+function setUpSearchServer() {
+  const server = setUpServer();
+  beforeAll(async () => {
+    passenger = await createPassenger(server);
+  });
+  return server;
+}
 
-const search = (q, near = {}) => passenger.api.request('GET /places/search', { query: { q, ...near } });
-const findFirst = async (q, near = {}) => (await search(q, near))[0];
+const searchPlaces = (q, near = {}) => passenger.api.request('GET /places/search', { query: { q, ...near } });
+const findFirst = async (q, near = {}) => (await searchPlaces(q, near))[0];
 const findNearest = (query) => passenger.api.request('GET /places/nearest', { query });
 
 describe('before any import', () => {
+  setUpSearchServer();
+
   test.each([
     ['шереметьево', 'Аэропорт Шереметьево'],
     ['Sheremetyevo airport', 'Аэропорт Шереметьево'],
@@ -39,7 +45,7 @@ describe('before any import', () => {
   });
 
   test('an address in another region yields its town, outside the service area', async () => {
-    expect(await search('Тверь, Советская 11')).toMatchObject([
+    expect(await searchPlaces('Тверь, Советская 11')).toMatchObject([
       { kind: 'town', label: 'Тверь', inServiceArea: false },
     ]);
   });
@@ -58,6 +64,8 @@ describe('before any import', () => {
 });
 
 describe('after an import into the running server', () => {
+  const server = setUpSearchServer();
+
   beforeAll(async () => {
     const filePath = join(directory, 'region.osm.pbf');
     await writeOsmExtract(filePath, buildSampleRegion());
@@ -158,7 +166,7 @@ describe('after an import into the running server', () => {
   });
 
   test('the buildings of a missing number follow the street', async () => {
-    expect((await search('ленинский проспект 40')).map(({ label }) => label).slice(0, 2)).toEqual([
+    expect((await searchPlaces('ленинский проспект 40')).map(({ label }) => label).slice(0, 2)).toEqual([
       'Ленинский проспект',
       'Ленинский проспект, 40 к1',
     ]);
@@ -184,7 +192,7 @@ describe('after an import into the running server', () => {
           placeSchema
             .array()
             .max(10)
-            .safeParse(await search(query)).success,
+            .safeParse(await searchPlaces(query)).success,
         ).toBe(true);
       }),
       { ...PROPERTY_OPTIONS, numRuns: 100 },
