@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getCarPose, planCarMotion } from '@/components/map/car-motion';
+import { PROPERTY_OPTIONS } from './arbitraries';
 
 const buildFix = (lat: number, seconds: number, heading: number | null = null) => ({
   lat,
@@ -19,7 +20,7 @@ test('a car never turns by more than half a circle', () => {
         expect(Math.abs((motion.to.heading - heading) % 360)).toBe(0);
       }
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { COMPANY_CODE_ALPHABET, COMPANY_CODE_LENGTH, normalizeCompanyCode } from '@/domain/company-code';
+import { PROPERTY_OPTIONS } from './arbitraries';
 
 test('case and stray spaces never change a code', () => {
   const typedCharacter = fc.record({
@@ -23,7 +24,7 @@ test('case and stray spaces never change a code', () => {
         .join('');
       expect(normalizeCompanyCode(text)).toBe(entries.map(({ character }) => character).join(''));
     }),
-    { seed: 6 },
+    PROPERTY_OPTIONS,
   );
 });
 

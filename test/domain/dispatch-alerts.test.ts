@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getTripAlerts } from '@/domain/dispatch-alerts';
 
 const now = new Date('2027-01-15T10:00:00Z');
@@ -6,7 +6,7 @@ const getInstant = (offsetMinutes) => new Date(now.getTime() + offsetMinutes * 6
 const assigned = { state: 'assigned', assignedAt: getInstant(-30), seenAt: getInstant(-29) };
 const enRoute = { ...assigned, state: 'en_route', enRouteAt: getInstant(-10) };
 
-it.each([
+test.each([
   ['an immediate order searching for 1 minute', { createdAt: getInstant(-1) }, {}, {}, []],
   [
     'an immediate order searching for 3 minutes',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { calculateEstimate, calculateOrderTotal, repriceForWishes } from '@/domain/fare';
 import { buildReceipt } from '@/domain/receipt';
 import {
@@ -23,7 +23,7 @@ function sumExpectedSurcharges(tariff, wishes) {
 }
 
 describe('calculateEstimate', () => {
-  it('equals max(minFare, base + perKm·km + perMin·min) + surcharges, rounded to a rouble', () => {
+  test('equals max(minFare, base + perKm·km + perMin·min) + surcharges, rounded to a rouble', () => {
     fc.assert(
       fc.property(tariffArbitrary, routeArbitrary, wishesArbitrary, (tariff, route, wishes) => {
         const meteredTenths =
@@ -40,14 +40,14 @@ describe('calculateEstimate', () => {
     );
   });
 
-  it('rounds an exact half rouble up, where a float product falls just below it', () => {
+  test('rounds an exact half rouble up, where a float product falls just below it', () => {
     const tariff = { base: 0, perKm: 25, perMin: 0, minFare: 0, wishSurcharges: {} };
     expect(calculateEstimate(tariff, { km: 2.3, minutes: 0 }, [])).toBe(58);
   });
 });
 
 describe('repriceForWishes', () => {
-  it('moves an approved price by the surcharge difference alone', () => {
+  test('moves an approved price by the surcharge difference alone', () => {
     fc.assert(
       fc.property(
         tariffArbitrary,
@@ -67,7 +67,7 @@ describe('repriceForWishes', () => {
 });
 
 describe('buildReceipt', () => {
-  it('adds up to the estimate plus each whole minute of waiting after the free minutes', () => {
+  test('adds up to the estimate plus each whole minute of waiting after the free minutes', () => {
     const waitingSecondsArbitrary = fc.integer({ min: -600, max: 7200 });
     fc.assert(
       fc.property(
@@ -97,7 +97,7 @@ describe('buildReceipt', () => {
     );
   });
 
-  it('has one line for each wish', () => {
+  test('has one line for each wish', () => {
     fc.assert(
       fc.property(tariffArbitrary, wishesArbitrary, (tariff, wishes) => {
         const receipt = buildReceipt(
@@ -115,7 +115,7 @@ describe('buildReceipt', () => {
 });
 
 describe('calculateOrderTotal', () => {
-  it('is the estimate times the number of cars that are not cancelled', () => {
+  test('is the estimate times the number of cars that are not cancelled', () => {
     const statesArbitrary = fc.array(fc.constantFrom('searching', 'cancelled'), { maxLength: 20 });
     fc.assert(
       fc.property(createMoneyArbitrary(100_000), statesArbitrary, (estimate, states) => {

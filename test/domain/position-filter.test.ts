@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Coordinates } from '@/domain/geometry';
 import { applyFix, type Fix, type Track } from '@/domain/position-filter';
+import { PROPERTY_OPTIONS } from './arbitraries';
 
 const START_MS = Date.parse('2027-01-15T10:00:00+03:00');
 const TVERSKAYA = { lat: 55.7575, lng: 37.6137 };
@@ -83,5 +84,5 @@ test('accepts every fix of a real drive, whatever the clock error', () => {
     );
     expect(listAcceptance(fixes)).not.toContain(false);
   });
-  fc.assert(property, { seed: 4 });
+  fc.assert(property, PROPERTY_OPTIONS);
 });

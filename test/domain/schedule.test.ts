@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getMoscowMonthRange } from '@/domain/moscow-time';
 import { doSchedulesOverlap, listComingRideDates } from '@/domain/regular-route';
 import { findScheduleError } from '@/domain/schedule';
 import { PROPERTY_OPTIONS } from './arbitraries';
 
 describe('pre-order window', () => {
-  it.each([
+  test.each([
     ['2027-01-15T10:29:59Z', 'scheduled_too_soon'],
     ['2027-01-15T13:30:00+03:00', null],
     ['2027-04-15T10:00:00Z', null],
@@ -17,14 +17,14 @@ describe('pre-order window', () => {
 });
 
 describe('Moscow calendar', () => {
-  it('starts and ends a month at 21:00 UTC', () => {
+  test('starts and ends a month at 21:00 UTC', () => {
     expect(getMoscowMonthRange('2027-02')).toEqual({
       start: new Date('2027-01-31T21:00:00Z'),
       end: new Date('2027-02-28T21:00:00Z'),
     });
   });
 
-  it('counts the route horizon from the Moscow date', () => {
+  test('counts the route horizon from the Moscow date', () => {
     const sundayEveningUtc = new Date('2027-01-17T21:10:00Z');
     expect(listComingRideDates({ weekdays: [1], time: '00:30' }, sundayEveningUtc)).toEqual([
       '2027-01-18',
@@ -34,7 +34,7 @@ describe('Moscow calendar', () => {
 });
 
 describe('weekly schedules', () => {
-  it('overlap across the end of the week', () => {
+  test('overlap across the end of the week', () => {
     expect(
       doSchedulesOverlap(
         { weekdays: [7], time: '23:50', minutes: 40 },
@@ -43,7 +43,7 @@ describe('weekly schedules', () => {
     ).toBe(true);
   });
 
-  it('overlap exactly when they share a minute of the week', () => {
+  test('overlap exactly when they share a minute of the week', () => {
     const minutesPerWeek = 7 * 24 * 60;
     const scheduleArbitrary = fc
       .record({

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '@/domain/moscow-time';
 import { clockStore, recordServerTime } from '@/store/clock';
+import { PROPERTY_OPTIONS } from './arbitraries';
 
 const timeArbitrary = fc.integer({ min: 1.7e12, max: 1.9e12 });
 const latencyArbitrary = fc.integer({ min: 0, max: 1000 });
@@ -19,7 +20,7 @@ test('a correct phone clock is left alone', () => {
     fc.property(timeArbitrary, latencyArbitrary, (timeMs, latencyMs) => {
       expect(learnOffset(timeMs, latencyMs, 0)).toBe(0);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -29,6 +30,6 @@ test('one response corrects a wrong phone clock to within three seconds', () => 
     fc.property(timeArbitrary, latencyArbitrary, offsetArbitrary, (timeMs, latencyMs, offsetMs) => {
       expect(Math.abs(learnOffset(timeMs, latencyMs, offsetMs) - offsetMs)).toBeLessThanOrEqual(3000);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

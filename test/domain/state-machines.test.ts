@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { TRIP_STATES } from '@/domain/enums';
 import { canEditWishes, deriveOrderState, getReviewReasons } from '@/domain/order-state';
 import { getNextDriverState, getTapTime, isBeforeBoarding } from '@/domain/trip-state';
@@ -8,7 +8,7 @@ import { PROPERTY_OPTIONS, tripsArbitrary, wishesArbitrary } from './arbitraries
 const countTrips = (trips, ...states) => trips.filter((trip) => states.includes(trip.state)).length;
 
 describe('trip states', () => {
-  it('pass through en_route, arrived, on_trip and done in order, whatever the driver requests', () => {
+  test('pass through en_route, arrived, on_trip and done in order, whatever the driver requests', () => {
     fc.assert(
       fc.property(
         fc.array(fc.constantFrom(...TRIP_STATES), { minLength: 20, maxLength: 60 }),
@@ -25,7 +25,7 @@ describe('trip states', () => {
     );
   });
 
-  it('give the driver no move in searching, done or cancelled', () => {
+  test('give the driver no move in searching, done or cancelled', () => {
     expect(TRIP_STATES.filter((state) => getNextDriverState(state) === null)).toEqual([
       'searching',
       'done',
@@ -33,11 +33,11 @@ describe('trip states', () => {
     ]);
   });
 
-  it('allow cancelling only before on_trip', () => {
+  test('allow cancelling only before on_trip', () => {
     expect(TRIP_STATES.filter(isBeforeBoarding)).toEqual(['searching', 'assigned', 'en_route', 'arrived']);
   });
 
-  it('date a queued tap between the previous step and now, for any delay', () => {
+  test('date a queued tap between the previous step and now, for any delay', () => {
     const trip = {
       assignedAt: '2027-01-15T09:00:00Z',
       enRouteAt: '2027-01-15T09:30:00Z',
@@ -57,7 +57,7 @@ describe('trip states', () => {
 });
 
 describe('order state', () => {
-  it.each([
+  test.each([
     ['in_progress', 'a trip is active', (trips) => countTrips(trips, 'en_route', 'arrived', 'on_trip') > 0],
     ['cancelled', 'every trip is cancelled', (trips) => countTrips(trips, 'cancelled') === trips.length],
     [
@@ -74,7 +74,7 @@ describe('order state', () => {
     );
   });
 
-  it('starts as needs_dispatch exactly for over five cars, out of area, a preferred driver or elderly help', () => {
+  test('starts as needs_dispatch exactly for over five cars, out of area, a preferred driver or elderly help', () => {
     fc.assert(
       fc.property(
         fc.integer({ min: 1, max: 8 }),
@@ -94,7 +94,7 @@ describe('order state', () => {
     );
   });
 
-  it('allows wish edits exactly while a car is still coming and none has arrived', () => {
+  test('allows wish edits exactly while a car is still coming and none has arrived', () => {
     fc.assert(
       fc.property(tripsArbitrary, (trips) => {
         const isExpected =

@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseMoney } from '@/domain/money';
 import { normalizeAccountPhone, normalizePhone } from '@/domain/phone';
 import { parsePlate } from '@/domain/plate';
 
 describe('phones', () => {
-  it.each([
+  test.each([
     '8 916 123-45-67',
     '+7 (916) 123 45 67',
     '9161234567',
@@ -14,18 +14,18 @@ describe('phones', () => {
     expect(normalizeAccountPhone(text)).toBe('+79161234567');
   });
 
-  it.each(['+7 916 123-45-6', '8 916 123-45-678', '91612345678', '+8 916 123-45-67', '8 916 123-45-6'])(
+  test.each(['+7 916 123-45-6', '8 916 123-45-678', '91612345678', '+8 916 123-45-67', '8 916 123-45-6'])(
     'refuses the mistyped account phone %s',
     (text) => {
       expect(normalizeAccountPhone(text)).toBeNull();
     },
   );
 
-  it('accepts a foreign account phone with a plus', () => {
+  test('accepts a foreign account phone with a plus', () => {
     expect(normalizeAccountPhone('+44 7911 123456')).toBe('+447911123456');
   });
 
-  it.each(['123456789', '1234567890123456', '8 495 123-45-67 доб. 12'])(
+  test.each(['123456789', '1234567890123456', '8 495 123-45-67 доб. 12'])(
     'refuses the contact phone %s',
     (text) => {
       expect(normalizePhone(text)).toBeNull();
@@ -34,7 +34,7 @@ describe('phones', () => {
 });
 
 describe('money', () => {
-  it.each([
+  test.each([
     ['18,50', 18.5],
     ['18.5', 18.5],
     ['1\u00a0500 ₽', 1500],
@@ -44,13 +44,13 @@ describe('money', () => {
     expect(parseMoney(text)).toBe(expected);
   });
 
-  it.each(['1,500', '1.234,50', '1e3', ''])('refuses "%s"', (text) => {
+  test.each(['1,500', '1.234,50', '1e3', ''])('refuses "%s"', (text) => {
     expect(parseMoney(text)).toBeNull();
   });
 });
 
 describe('plates', () => {
-  it.each(['А123ВС777', 'a123bc777', 'а 123 вс 777 RUS'])('reads %s as a standard plate', (text) => {
+  test.each(['А123ВС777', 'a123bc777', 'а 123 вс 777 RUS'])('reads %s as a standard plate', (text) => {
     expect(parsePlate(text)).toEqual({
       format: 'standard',
       prefix: 'А',
@@ -60,7 +60,7 @@ describe('plates', () => {
     });
   });
 
-  it('reads a taxi plate', () => {
+  test('reads a taxi plate', () => {
     expect(parsePlate('ab 123 77')).toEqual({
       format: 'taxi',
       prefix: 'АВ',
@@ -70,7 +70,7 @@ describe('plates', () => {
     });
   });
 
-  it('refuses a letter that plates do not use', () => {
+  test('refuses a letter that plates do not use', () => {
     expect(parsePlate('Ж123ВС777')).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import { CHILD_SEAT, getDispatchOrder, NANNY_WISHES, putWishes } from '@/test/server/support/order-actions';
 import { createOrder, createRide } from '@/test/server/support/orders';
+import { createNanny } from '@/test/server/support/staff';
 import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { getButton, getOrderPanel, getOrderPath, getQueueRow } from './support/console';
 import { expect, test } from './support/fixtures';
@@ -110,9 +111,7 @@ test('a wish that the assigned car cannot meet is called out until the dispatche
 test('naming a nanny takes the order out of Custom', async ({ openApp, server }) => {
   const driver = await createDriver(server, { childSeats: { 1: 1 } });
   const { dispatcher, order } = await createRide(server, { driver, order: { wishes: NANNY_WISHES } });
-  await dispatcher.api.request('POST /dispatch/nannies', {
-    body: { name: 'Вера Ильина', phone: '+79165550101' },
-  });
+  await createNanny(dispatcher, 'Вера Ильина');
   const page = await openApp(dispatcher, '/dispatch');
   await page.getByRole('tab', { name: 'Custom 1' }).click();
   await getQueueRow(page, order).click();

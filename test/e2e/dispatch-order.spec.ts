@@ -1,4 +1,4 @@
-import { buildLocationReport } from '@/test/server/support/locations';
+import { postLocation } from '@/test/server/support/locations';
 import { getOrder } from '@/test/server/support/order-actions';
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
@@ -49,7 +49,7 @@ test('a caller’s current order says where the car is and how many minutes away
 }) => {
   await importHouses(server);
   const { passenger, dispatcher, driver, tripId } = await createRide(server, { state: 'en_route' });
-  await driver.api.request('POST /driver/location', { body: buildLocationReport(tripId, PLACES.moscowCity) });
+  await postLocation(driver, tripId, PLACES.moscowCity);
   const page = await openApp(dispatcher, '/dispatch/phone-order');
 
   await page.getByLabel('Caller’s phone').fill(passenger.phone);

@@ -1,3 +1,4 @@
+import { cancelTrip, getDispatchOrder } from '@/test/server/support/order-actions';
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createPassenger } from '@/test/server/support/users';
@@ -43,7 +44,7 @@ test('taps made offline survive a restart and reach the server once', async ({ o
   link.reconnect();
 
   await expect(page.getByTestId('queue-status')).toBeHidden();
-  const { events } = await dispatcher.api.request('GET /dispatch/orders/:id', { params: { id: order.id } });
+  const { events } = await getDispatchOrder(dispatcher, order.id);
   const eventTypes = events
     .map(({ type }) => type)
     .filter((type) => type === 'arrived' || type === 'on_trip');
@@ -60,7 +61,7 @@ test('the passenger cancels while the driver is offline: the driver sees it on r
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'En route' }).click();
-  await passenger.api.request('POST /trips/:id/cancel', { params: { id: tripId } });
+  await cancelTrip(passenger, tripId);
   await page.context().setOffline(false);
 
   await expect(page.getByText('The customer cancelled. You don’t need to go.')).toBeVisible();

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { buildPlace } from '@/test/fakes/order-draft';
-import { createCompanyAccount } from '@/test/server/support/company-accounts';
+import { createCompanyAccount, deactivateCompany } from '@/test/server/support/company-accounts';
+import { listOrders } from '@/test/server/support/order-actions';
 import { PLACES } from '@/test/server/support/places';
 import { createDispatcher, createPassenger } from '@/test/server/support/users';
 import {
   expect,
   getSubmitButton,
-  listOrders,
   readOpenedOrder,
   readRoubles,
   submitOrder,
@@ -61,10 +61,7 @@ test('acceptance 10: an inactive company is refused and no order is created', as
   server,
 }) => {
   const { company, dispatcher, employee } = await createCompanyAccount(server);
-  await dispatcher.api.request('PATCH /dispatch/companies/:id', {
-    params: { id: company.id },
-    body: { active: false },
-  });
+  await deactivateCompany(dispatcher, company.id);
   const page = await openBuilder(employee);
   await page.getByRole('radio', { name: company.name }).click();
   await getSubmitButton(page).click();

@@ -1,5 +1,5 @@
 import { carColors } from '@/constants/map-colors';
-import { buildLocationReport } from '@/test/server/support/locations';
+import { postLocation } from '@/test/server/support/locations';
 import { advanceTrip, createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createPassenger } from '@/test/server/support/users';
@@ -8,9 +8,7 @@ import { advanceServerClock } from './support/server-clock';
 
 async function createApproachingRide(server) {
   const ride = await createRide(server, { state: 'en_route' });
-  await ride.driver.api.request('POST /driver/location', {
-    body: buildLocationReport(ride.tripId, PLACES.arbat),
-  });
+  await postLocation(ride.driver, ride.tripId, PLACES.arbat);
   return ride;
 }
 

@@ -1,4 +1,5 @@
 import { createTestApi } from '@/test/server/support/api-client';
+import { assignDriver } from '@/test/server/support/order-actions';
 import { advanceTrip } from '@/test/server/support/orders';
 import type { TestServer } from '@/test/server/support/test-server';
 import { generatePhone } from '@/test/server/support/users';
@@ -46,7 +47,7 @@ test('npm start serves a whole ride on an empty database', async ({ openApp, ser
 
   const { items } = await dispatcher.api.request('GET /dispatch/orders', { query: {} });
   const params = { id: items[0].trips[0].id };
-  await dispatcher.api.request('POST /dispatch/trips/:id/assign', { params, body: { driverId: driver.id } });
+  await assignDriver(dispatcher, params.id, driver);
   await advanceTrip(driver, params.id, 'done');
 
   await expect(page.getByTestId('order-status')).toHaveText('Trip completed');

@@ -1,3 +1,4 @@
+import { getOrder } from '@/test/server/support/order-actions';
 import { createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createDispatcher, createPassenger } from '@/test/server/support/users';
@@ -27,7 +28,7 @@ test('acceptance 11: trip feedback is saved, and a second rating is refused afte
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText(t('errors.codes.feedback_locked'))).toBeVisible();
-  const { trips } = await passenger.api.request('GET /orders/:id', { params: { id: order.id } });
+  const { trips } = await getOrder(passenger, order.id);
   expect(trips[0]?.feedback).toMatchObject({ stars: 4, comment: 'Smooth ride' });
 });
 

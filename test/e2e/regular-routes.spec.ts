@@ -1,14 +1,14 @@
 import { TEST_START_TIME } from '@/test/server/support/clock';
+import { listOrders } from '@/test/server/support/order-actions';
 import { activateRoute, requestRoute } from '@/test/server/support/regular-routes';
-import { createDispatcher, createDriver, createPassenger, generatePhone } from '@/test/server/support/users';
+import { createNanny } from '@/test/server/support/staff';
+import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { chooseAddress } from './support/address-search';
 import { expect, test } from './support/fixtures';
 
 test.use({ serverOptions: { startTime: TEST_START_TIME } });
 
 const pressButton = (scope, name) => scope.getByRole('button', { name }).click();
-const listUpcomingOrders = async (passenger) =>
-  (await passenger.api.request('GET /orders', { query: { scope: 'upcoming' } })).items;
 
 async function requestSchoolRun(page) {
   await chooseAddress(page, 'origin', 'Белорусский вокзал');
@@ -30,9 +30,7 @@ test('two children ride a weekday route with a nanny and a permanent driver', as
   const parent = await createPassenger(server);
   const dispatcher = await createDispatcher(server);
   const driver = await createDriver(server, { class: 'comfort_plus', childSeats: { 1: 1, 3: 1 } });
-  await dispatcher.api.request('POST /dispatch/nannies', {
-    body: { name: 'Вера Белова', phone: generatePhone() },
-  });
+  await createNanny(dispatcher, 'Вера Белова');
 
   const page = await openApp(parent, '/routes/new');
   await requestSchoolRun(page);
@@ -46,7 +44,7 @@ test('two children ride a weekday route with a nanny and a permanent driver', as
   await pressButton(sheet, 'Activate route');
   await expect(page.getByTestId('route-state')).toHaveText('Active');
   await expect(page.getByText('Вера Белова', { exact: true })).toBeVisible();
-  const orders = await listUpcomingOrders(parent);
+  const orders = await listOrders(parent, 'upcoming');
   await expect(page.getByRole('button', { name: /^Skip: / })).toHaveCount(orders.length);
 
   await page.getByTestId('route-ride').getByText(driver.name).first().click();
@@ -86,7 +84,7 @@ test.describe('an active route', () => {
       .click();
     await pressButton(page.getByRole('dialog'), 'Skip');
     await expect(page.getByText('Skipped')).toBeVisible();
-    expect(await listUpcomingOrders(passenger)).toHaveLength(route.rides.length - 1);
+    expect(await listOrders(passenger, 'upcoming')).toHaveLength(route.rides.length - 1);
   });
 
   test('pauses and resumes', async () => {
@@ -101,7 +99,7 @@ test.describe('an active route', () => {
     await pressButton(page, 'End route');
     await pressButton(page.getByRole('dialog'), 'End route');
     await expect(page.getByTestId('route-state')).toHaveText('Ended');
-    expect(await listUpcomingOrders(passenger)).toEqual([]);
+    expect(await listOrders(passenger, 'upcoming')).toEqual([]);
   });
 });
 

@@ -1,5 +1,9 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { createCompanyAccount, createEmployee } from '@/test/server/support/company-accounts';
+import {
+  createCompanyAccount,
+  createEmployee,
+  deactivateCompany,
+} from '@/test/server/support/company-accounts';
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { requestRental } from '@/test/server/support/rentals';
@@ -20,10 +24,7 @@ test('console companies', async ({ openApp, server, t }) => {
     monthlyLimit: 25_000,
   });
   const { company: inactiveCompany } = await createCompanyAccount(server);
-  await dispatcher.api.request('PATCH /dispatch/companies/:id', {
-    params: { id: inactiveCompany.id },
-    body: { active: false },
-  });
+  await deactivateCompany(dispatcher, inactiveCompany.id);
   const colleague = await createEmployee(server, company, LONG_NAME);
   await createRide(server, {
     state: 'done',

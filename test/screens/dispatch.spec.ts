@@ -1,6 +1,6 @@
 import { getButton, getOrderPath } from '@/test/e2e/support/console';
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { approveOrder } from '@/test/server/support/order-actions';
+import { approveOrder, reportHandover } from '@/test/server/support/order-actions';
 import { advanceTrip } from '@/test/server/support/orders';
 import { createDispatcher } from '@/test/server/support/users';
 import { captureScreen } from './support/capture-screen';
@@ -86,10 +86,7 @@ test('nanny and handover', async ({ openApp, server, t }) => {
   await expect(getButton(page, t('dispatch.trip.replaceNanny'))).toBeVisible();
 
   await advanceTrip(nannyRide.driver, nannyRide.tripId, 'on_trip');
-  await nannyRide.driver.api.request('POST /trips/:id/handover', {
-    params: { id: nannyRide.tripId },
-    body: { outcome: 'nobody_came' },
-  });
+  await reportHandover(nannyRide.driver, nannyRide.tripId, { outcome: 'nobody_came' });
   await captureDialog(page, t('dispatch.trip.handover'), 'dispatch-handover');
   await captureScreen(page, 'dispatch-order-nobody-came');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { cancelTrip } from '@/test/server/support/order-actions';
 import { advanceTrip, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createDriver, createPassenger } from '@/test/server/support/users';
@@ -121,7 +122,7 @@ test('driver trip with a parcel', async ({ openApp, server, t }) => {
   await expect(page.getByText(t('driver.parcel.pickup'))).toBeVisible();
   await captureScreen(page, 'driver-parcel');
 
-  await passenger.api.request('POST /trips/:id/cancel', { params: { id: tripId } });
+  await cancelTrip(passenger, tripId);
   await page.reload();
   await expect(page.getByText(t('driver.cancelled.byBooker'))).toBeVisible();
   await captureScreen(page, 'driver-cancelled');

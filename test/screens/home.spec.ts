@@ -1,6 +1,6 @@
 import { findSuggestion, importHouses } from '@/test/e2e/support/address-search';
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { buildLocationReport } from '@/test/server/support/locations';
+import { postLocation } from '@/test/server/support/locations';
 import { createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createPassenger } from '@/test/server/support/users';
@@ -25,7 +25,7 @@ test('home with favorites and a ride', async ({ openApp, server, t }) => {
     state: 'en_route',
     order: { destPlace: LONG_PLACES.destination },
   });
-  await driver.api.request('POST /driver/location', { body: buildLocationReport(tripId, PLACES.arbat) });
+  await postLocation(driver, tripId, PLACES.arbat);
   await passenger.api.request('POST /places', {
     body: { ...LONG_PLACES.origin, label: t('map.favorite.suggestions.home') },
   });

@@ -1,4 +1,5 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { assignDriver } from '@/test/server/support/order-actions';
 import { advanceTrip, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createDriver, createPassenger } from '@/test/server/support/users';
@@ -20,10 +21,7 @@ test('notices of a passenger', async ({ server, openApp, t }) => {
     params: { id: order.id },
     body: { destPlace: PLACES.moscowCity },
   });
-  await dispatcher.api.request('POST /dispatch/trips/:id/assign', {
-    params: { id: tripId },
-    body: { driverId: replacement.id, replaces: driver.id },
-  });
+  await assignDriver(dispatcher, tripId, replacement, { replaces: driver.id });
   await expect(page.getByText(replacement.name)).toBeVisible();
   await captureScreen(page, 'notices-list');
 

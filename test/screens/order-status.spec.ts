@@ -1,11 +1,18 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { advanceServerClock } from '@/test/e2e/support/server-clock';
-import { createCompanyAccount } from '@/test/server/support/company-accounts';
+import { createCompanyAccount, deactivateCompany } from '@/test/server/support/company-accounts';
 import { buildLocationReport } from '@/test/server/support/locations';
-import { approveOrder, assignDriver, cancelTrip, NANNY_WISHES } from '@/test/server/support/order-actions';
+import {
+  approveOrder,
+  assignDriver,
+  cancelTrip,
+  NANNY_WISHES,
+  reportHandover,
+} from '@/test/server/support/order-actions';
 import { advanceTrip, createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
-import { createDispatcher, createDriver, createPassenger, generatePhone } from '@/test/server/support/users';
+import { assignNanny, createNanny } from '@/test/server/support/staff';
+import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { captureScreen } from './support/capture-screen';
 import { LONG_PLACES } from './support/long-places';
 
@@ -69,21 +76,16 @@ test('a child with a nanny', async ({ openApp, server, t }) => {
     },
   });
   const params = { id: tripId };
-  const nanny = await dispatcher.api.request('POST /dispatch/nannies', {
-    body: { name: 'Елизавета Преображенская', phone: generatePhone() },
-  });
-  await dispatcher.api.request('POST /dispatch/trips/:id/nanny', { params, body: { nannyId: nanny.id } });
+  const nanny = await createNanny(dispatcher, 'Елизавета Преображенская');
+  await assignNanny(dispatcher, params.id, nanny);
   await advanceTrip(driver, tripId, 'on_trip');
   await reportPosition(driver, tripId, { lat: 55.7135, lng: 37.386 });
-  await driver.api.request('POST /trips/:id/handover', { params, body: { outcome: 'nobody_came' } });
+  await reportHandover(driver, params.id, { outcome: 'nobody_came' });
   const page = await openApp(passenger, `/orders/${order.id}`);
   await expect(page.getByText(t('tracking.handover.nobodyTitle')).first()).toBeVisible();
   await captureScreen(page, 'order-nobody-came');
 
-  await driver.api.request('POST /trips/:id/handover', {
-    params,
-    body: { outcome: 'handed_over', recipientName: 'Ирина' },
-  });
+  await reportHandover(driver, params.id, { outcome: 'handed_over', recipientName: 'Ирина' });
   await expect(page.getByText(t('tracking.handover.doneTitle')).first()).toBeVisible();
   await captureScreen(page, 'order-handed-over');
 });
@@ -113,10 +115,7 @@ test('a pre-order outside the area', async ({ openApp, server, t }) => {
   await captureScreen(page, 'order-awaiting-approval');
 
   await approveOrder(dispatcher, order.id, { price: 14500 });
-  await dispatcher.api.request('PATCH /dispatch/companies/:id', {
-    params: { id: company.id },
-    body: { active: false },
-  });
+  await deactivateCompany(dispatcher, company.id);
   await expect(page.getByText(t('trips.payment.change'))).toBeVisible();
   await captureScreen(page, 'order-payment-unavailable');
   await page.getByText(t('trips.payment.change')).click();

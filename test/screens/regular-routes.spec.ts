@@ -1,8 +1,10 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { createEmployee, NANNY_WISHES } from '@/test/server/support/order-actions';
+import { createCompany, createEmployee } from '@/test/server/support/company-accounts';
+import { NANNY_WISHES } from '@/test/server/support/order-actions';
 import { PLACES } from '@/test/server/support/places';
 import { activateRoute, requestRoute } from '@/test/server/support/regular-routes';
-import { createDispatcher, createDriver, createPassenger, generatePhone } from '@/test/server/support/users';
+import { createNanny } from '@/test/server/support/staff';
+import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { captureScreen } from './support/capture-screen';
 
 test.use({ serverOptions: {} });
@@ -30,9 +32,7 @@ test('route activation', async ({ openApp, server, t }) => {
   const busyDriver = await createDriver(server, { class: 'minivan' });
   await activateRoute(dispatcher, await requestRoute(passenger, { time: '18:30' }), { driverId: driver.id });
   await activateRoute(dispatcher, await requestRoute(passenger), { driverId: busyDriver.id });
-  await dispatcher.api.request('POST /dispatch/nannies', {
-    body: { name: 'Вера Белова', phone: generatePhone() },
-  });
+  await createNanny(dispatcher, 'Вера Белова');
   const route = await requestRoute(passenger, SCHOOL_RUN);
 
   const consolePage = await openApp(dispatcher, '/dispatch/routes');
@@ -59,9 +59,7 @@ test('route activation', async ({ openApp, server, t }) => {
 
 test('route with refused payment', async ({ openApp, server, t }) => {
   const dispatcher = await createDispatcher(server);
-  const company = await dispatcher.api.request('POST /dispatch/companies', {
-    body: { name: 'Вектор', monthlyLimit: 100 },
-  });
+  const company = await createCompany(dispatcher, { monthlyLimit: 100 });
   const passenger = await createEmployee(server, company);
   const route = await requestRoute(passenger, {
     permanentDriver: false,

@@ -2,16 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { orderSchema } from '@/domain/contracts/order';
 import { sendMessage } from '@/server/chat/send-message';
 import { createCompanyAccount } from './support/company-accounts';
+import { getOrder, reportHandover } from './support/order-actions';
 import { advanceTrip, createOrder, createRide } from './support/orders';
+import { activateRoute, requestRoute } from './support/regular-routes';
 import { requestRental } from './support/rentals';
 import { setUpServer } from './support/set-up-server';
-import {
-  createDriver,
-  createPassenger,
-  generatePhone,
-  type TestPassenger,
-  type TestUser,
-} from './support/users';
+import { assignNanny, createNanny } from './support/staff';
+import { createDriver, createPassenger, type TestPassenger, type TestUser } from './support/users';
 
 /** Every free-text detail of the passenger contains this marker. */
 const MARKER = 'Zvezdochetova';
@@ -74,20 +71,15 @@ async function finishChildRide(passenger: TestPassenger, dispatcher: TestUser, p
     },
   });
   const params = { id: tripId };
-  const nanny = await dispatcher.api.request('POST /dispatch/nannies', {
-    body: { name: 'Вера Орлова', phone: generatePhone() },
-  });
-  await dispatcher.api.request('POST /dispatch/trips/:id/nanny', { params, body: { nannyId: nanny.id } });
+  const nanny = await createNanny(dispatcher, 'Вера Орлова');
+  await assignNanny(dispatcher, params.id, nanny);
   for (const sender of [passenger, driver]) {
     const user = await server.context.sessions.authenticate(sender.token);
     await sendMessage(server.context, user!, { tripId, body: MARKER, clientId: 'message-1' });
   }
   await advanceTrip(driver, tripId, 'on_trip');
-  await driver.api.request('POST /trips/:id/handover', { params, body: { outcome: 'nobody_came' } });
-  await driver.api.request('POST /trips/:id/handover', {
-    params,
-    body: { outcome: 'handed_over', recipientName: MARKER },
-  });
+  await reportHandover(driver, params.id, { outcome: 'nobody_came' });
+  await reportHandover(driver, params.id, { outcome: 'handed_over', recipientName: MARKER });
   await advanceTrip(driver, tripId, 'done');
   const lastPosition = { lat: SCHOOL.lat, lng: SCHOOL.lng, recordedAtMs: 0, positionAt: server.clock.now() };
   await server.context.db
@@ -120,22 +112,15 @@ async function cancelDelivery(passenger: TestPassenger, dispatcher: TestUser) {
   });
 }
 
-async function activateRoute({ api }: TestPassenger, dispatcher: TestUser) {
-  const route = await api.request('POST /route-requests', {
-    headers: {},
-    body: {
-      origin: HOME,
-      dest: SCHOOL,
-      weekdays: [1, 2, 3, 4, 5, 6, 7],
-      time: '08:00',
-      permanentDriver: false,
-      rider: RIDER,
-    },
+async function createActiveRoute(passenger: TestPassenger, dispatcher: TestUser) {
+  const route = await requestRoute(passenger, {
+    origin: HOME,
+    dest: SCHOOL,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    permanentDriver: false,
+    rider: RIDER,
   });
-  await dispatcher.api.request('POST /dispatch/route-requests/:id/activate', {
-    params: { id: route.id },
-    body: {},
-  });
+  await activateRoute(dispatcher, route, {});
 }
 
 /** An account that has used every feature that stores personal details. */
@@ -148,7 +133,7 @@ async function createUsedAccount() {
   await api.request('POST /sessions/code', { body: { phone: passenger.phone } });
   await requestRental(passenger, { comment: MARKER });
   const order = await finishChildRide(passenger, dispatcher, passenger.corporateMethodId);
-  await activateRoute(passenger, dispatcher);
+  await createActiveRoute(passenger, dispatcher);
   await server.runDueJobs();
   await cancelDelivery(passenger, dispatcher);
   return { passenger, dispatcher, order };
@@ -179,7 +164,7 @@ describe('personal details', () => {
   test('an anonymized order still fits its contract', async () => {
     const { passenger, dispatcher, order } = await createUsedAccount();
     await passenger.api.request('DELETE /me');
-    const anonymizedOrder = await dispatcher.api.request('GET /orders/:id', { params: { id: order.id } });
+    const anonymizedOrder = await getOrder(dispatcher, order.id);
 
     expect(orderSchema.parse(anonymizedOrder)).toMatchObject({
       state: 'completed',
@@ -198,9 +183,7 @@ test.each(['en_route', 'arrived', 'on_trip'] as const)(
     await createRide(server, { state, passenger });
 
     expect((await passenger.api.requestError('DELETE /me')).code).toBe('ride_in_progress');
-    expect((await passenger.api.request('GET /orders/:id', { params: { id: preorder.id } })).state).toBe(
-      'confirmed',
-    );
+    expect((await getOrder(passenger, preorder.id)).state).toBe('confirmed');
   },
 );
 

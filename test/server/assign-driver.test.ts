@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   approveOrder,
   assignDriver,
@@ -11,7 +11,8 @@ import {
 } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
-import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
+import { assignNanny, blockStaffMember, createNanny } from './support/staff';
+import { createDispatcher, createDriver, createPassenger } from './support/users';
 
 const server = setUpServer();
 let dispatcher, passenger;
@@ -24,7 +25,7 @@ beforeAll(async () => {
 const createTripId = async (overrides) => (await createOrder(passenger, overrides)).trips[0].id;
 
 describe('filling an order', () => {
-  it('leaves one of 12 cars searching, with the reason, when 11 drivers are free', async () => {
+  test('leaves one of 12 cars searching, with the reason, when 11 drivers are free', async () => {
     // No other test in this file creates a driver of this class.
     for (let index = 0; index < 11; index++) await createDriver(server, { class: 'minivan' });
     const { id } = await createOrder(passenger, { class: 'minivan', carCount: 12 });
@@ -39,7 +40,7 @@ describe('filling an order', () => {
 });
 
 describe('assigning a driver', () => {
-  it('tells the slower of two dispatchers', async () => {
+  test('tells the slower of two dispatchers', async () => {
     const tripId = await createTripId();
     const drivers = [await createDriver(server), await createDriver(server)];
     expect(await collectOutcomes(drivers.map((driver) => assignDriver(dispatcher, tripId, driver)))).toEqual([
@@ -48,7 +49,7 @@ describe('assigning a driver', () => {
     ]);
   });
 
-  it('gives a driver only one of two overlapping trips', async () => {
+  test('gives a driver only one of two overlapping trips', async () => {
     const tripIds = [await createTripId(), await createTripId()];
     const driver = await createDriver(server);
     expect(await collectOutcomes(tripIds.map((tripId) => assignDriver(dispatcher, tripId, driver)))).toEqual([
@@ -57,12 +58,12 @@ describe('assigning a driver', () => {
     ]);
   });
 
-  it('is refused before the order is approved', async () => {
+  test('is refused before the order is approved', async () => {
     const request = assignDriver(dispatcher, await createTripId({ carCount: 6 }), await createDriver(server));
     await expect(request).rejects.toMatchObject({ status: 409, code: 'order_not_approved' });
   });
 
-  it('restarts the trip for a replacement', async () => {
+  test('restarts the trip for a replacement', async () => {
     const { driver, tripId } = await createRide(server, { state: 'arrived' });
     const replacement = await createDriver(server);
     const { trips } = await assignDriver(dispatcher, tripId, replacement, { replaces: driver.id });
@@ -74,13 +75,13 @@ describe('assigning a driver', () => {
     });
   });
 
-  it('takes the trip from the replaced driver', async () => {
+  test('takes the trip from the replaced driver', async () => {
     const { driver, tripId } = await createRide(server);
     await assignDriver(dispatcher, tripId, await createDriver(server), { replaces: driver.id });
     await expect(setTripState(driver, tripId, 'en_route')).rejects.toMatchObject({ status: 404 });
   });
 
-  it('stops flagging equipment that the dispatcher knowingly overrides', async () => {
+  test('stops flagging equipment that the dispatcher knowingly overrides', async () => {
     const order = await createOrder(passenger, { wishes: [CHILD_SEAT] });
     const { customReasons } = await assignDriver(dispatcher, order.trips[0].id, await createDriver(server), {
       overriddenWishIds: [order.wishes[0].id],
@@ -88,7 +89,7 @@ describe('assigning a driver', () => {
     expect(customReasons).toEqual([]);
   });
 
-  it('ranks a driver who fits above one who lacks a seat, and a booked driver last', async () => {
+  test('ranks a driver who fits above one who lacks a seat, and a booked driver last', async () => {
     const createNamedDriver = (childSeats) => createDriver(server, { name: 'Фёдор Орлов', childSeats });
     const drivers = {
       booked: await createNamedDriver({ 1: 1 }),
@@ -112,48 +113,40 @@ describe('assigning a driver', () => {
 });
 
 describe('naming a nanny', () => {
-  const createNanny = () =>
-    dispatcher.api.request('POST /dispatch/nannies', { body: { name: 'Вера', phone: generatePhone() } });
-  const assignNanny = (id, nanny) =>
-    dispatcher.api.request('POST /dispatch/trips/:id/nanny', { params: { id }, body: { nannyId: nanny.id } });
-
-  it('gives a nanny only one of two overlapping trips', async () => {
+  test('gives a nanny only one of two overlapping trips', async () => {
     const tripIds = [
       await createTripId({ wishes: NANNY_WISHES }),
       await createTripId({ wishes: NANNY_WISHES }),
     ];
-    const nanny = await createNanny();
-    expect(await collectOutcomes(tripIds.map((tripId) => assignNanny(tripId, nanny)))).toEqual([
+    const nanny = await createNanny(dispatcher);
+    expect(await collectOutcomes(tripIds.map((tripId) => assignNanny(dispatcher, tripId, nanny)))).toEqual([
       'nanny_busy',
       'ok',
     ]);
   });
 
-  it("does not let a nanny's next car set off while her current trip is active", async () => {
-    const nanny = await createNanny();
+  test("does not let a nanny's next car set off while her current trip is active", async () => {
+    const nanny = await createNanny(dispatcher);
     const scheduledAt = server.clock.getInstantAfter({ hours: 3 });
     const currentRide = await createRide(server, { state: 'en_route', order: { wishes: NANNY_WISHES } });
     const nextRide = await createRide(server, { order: { wishes: NANNY_WISHES, scheduledAt } });
-    for (const { tripId } of [currentRide, nextRide]) await assignNanny(tripId, nanny);
+    for (const { tripId } of [currentRide, nextRide]) await assignNanny(dispatcher, tripId, nanny);
     await expect(setTripState(nextRide.driver, nextRide.tripId, 'en_route')).rejects.toMatchObject({
       code: 'nanny_busy',
     });
   });
 
-  it('frees the nanny when the wish is removed', async () => {
+  test('frees the nanny when the wish is removed', async () => {
     const order = await createOrder(passenger, { wishes: NANNY_WISHES });
-    await assignNanny(order.trips[0].id, await createNanny());
+    await assignNanny(dispatcher, order.trips[0].id, await createNanny(dispatcher));
     expect((await putWishes(passenger, order.id, [CHILD_SEAT])).trips[0].nanny).toBeNull();
   });
 
-  it('returns the order to dispatch when its nanny is blocked', async () => {
+  test('returns the order to dispatch when its nanny is blocked', async () => {
     const order = await createOrder(passenger, { wishes: NANNY_WISHES });
-    const nanny = await createNanny();
-    await assignNanny(order.trips[0].id, nanny);
-    await dispatcher.api.request('PATCH /dispatch/nannies/:id', {
-      params: { id: nanny.id },
-      body: { isBlocked: true },
-    });
+    const nanny = await createNanny(dispatcher);
+    await assignNanny(dispatcher, order.trips[0].id, nanny);
+    await blockStaffMember(dispatcher, 'nannies', nanny);
     expect((await getDispatchOrder(dispatcher, order.id)).customReasons).toEqual(['nanny_needed']);
   });
 });

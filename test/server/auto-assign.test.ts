@@ -1,7 +1,8 @@
 import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { AUTO_ASSIGN_LOCK_NAME, runAutoAssignRound } from '@/server/auto-assign/run-round';
 import { startAutoAssign } from '@/server/auto-assign/scheduler';
-import { buildLocationReport } from './support/locations';
+import { postLocation } from './support/locations';
+import { approveOrder, getOrder } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -30,14 +31,14 @@ afterEach(resetFleet);
 
 async function createDriverAt(point, options = {}) {
   const driver = await createDriver(server, options);
-  await driver.api.request('POST /driver/location', { body: buildLocationReport(null, point) });
+  await postLocation(driver, null, point);
   return driver;
 }
 
 async function placeOrder(overrides = {}) {
   const passenger = await createPassenger(server);
   const { id } = await createOrder(passenger, overrides);
-  const loadTrips = async () => (await passenger.api.request('GET /orders/:id', { params: { id } })).trips;
+  const loadTrips = async () => (await getOrder(passenger, id)).trips;
   return { id, loadTrips, loadDriverId: async () => (await loadTrips())[0].driverId };
 }
 
@@ -87,7 +88,7 @@ test('restarts the delay when an order is approved', async () => {
   const order = await placeOrder({ carCount: 6 });
   server.clock.advance({ minutes: 11 });
   await createDriverAt(PLACES.arbat);
-  await dispatcher.api.request('POST /dispatch/orders/:id/approve', { params: { id: order.id }, body: {} });
+  await approveOrder(dispatcher, order.id);
   await runRound();
   expect(await loadAssignmentEvents(order)).toEqual([]);
 });

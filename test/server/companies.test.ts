@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createCompanyAccount, createEmployee, linkCompany } from './support/company-accounts';
+import {
+  createCompanyAccount,
+  createEmployee,
+  deactivateCompany,
+  linkCompany,
+} from './support/company-accounts';
 import { advanceTrip, createOrder, createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
 import { createPassenger, type TestUser } from './support/users';
@@ -11,9 +16,6 @@ async function listCompanyNotices({ api }: TestUser) {
   const { items } = await api.request('GET /notices', { query: {} });
   return items.filter((notice) => notice.kind === 'company_unavailable');
 }
-
-const deactivateCompany = ({ api }: TestUser, id: string) =>
-  api.request('PATCH /dispatch/companies/:id', { params: { id }, body: { active: false } });
 
 describe('settings', () => {
   test('a code has 8 characters and none that is easy to misread', async () => {

@@ -1,7 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { orderSchema, orderSummarySchema } from '@/domain/contracts/order';
 import { createOrder as createOrderDirectly } from '@/server/orders/create-order';
-import { CHILD_SEAT, getOrder } from './support/order-actions';
+import { cancelOrder, CHILD_SEAT, getOrder } from './support/order-actions';
 import { buildOrderBody, createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -10,13 +10,13 @@ import { createDriver, createPassenger } from './support/users';
 const server = setUpServer();
 
 describe('POST /orders', () => {
-  it('confirms an immediate order with one searching trip per car', async () => {
+  test('confirms an immediate order with one searching trip per car', async () => {
     const order = await createOrder(await createPassenger(server), { class: 'minivan', carCount: 3 });
     expect(order).toMatchObject({ state: 'confirmed', purpose: 'personal', total: order.estimate * 3 });
     expect(order.trips.map((trip) => trip.state)).toEqual(['searching', 'searching', 'searching']);
   });
 
-  it('replies with the order that it stored', async () => {
+  test('replies with the order that it stored', async () => {
     const passenger = await createPassenger(server);
     const order = await createOrder(passenger, {
       wishes: [CHILD_SEAT],
@@ -30,7 +30,7 @@ describe('POST /orders', () => {
     });
   });
 
-  it('books the quoted price', async () => {
+  test('books the quoted price', async () => {
     const passenger = await createPassenger(server);
     const quote = await passenger.api.request('POST /quotes', { body: buildOrderBody(passenger) });
     expect(quote.estimate).toBe(Math.round(550 + 35 * quote.km + 25 * quote.minutes));
@@ -39,14 +39,14 @@ describe('POST /orders', () => {
     );
   });
 
-  it('refuses a price other than the one that the passenger accepted', async () => {
+  test('refuses a price other than the one that the passenger accepted', async () => {
     await expect(createOrder(await createPassenger(server), { acceptedEstimate: 1 })).rejects.toMatchObject({
       status: 409,
       code: 'price_changed',
     });
   });
 
-  it('ignores a service area claimed by the client', async () => {
+  test('ignores a service area claimed by the client', async () => {
     const request = createOrder(await createPassenger(server), {
       destPlace: { ...PLACES.tver, inServiceArea: true },
     });
@@ -56,7 +56,7 @@ describe('POST /orders', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['many_cars', { carCount: 6 }],
     ['out_of_area', { destPlace: PLACES.tver }],
     ['elderly_help', { wishes: [{ code: 'elderly_help' }] }],
@@ -69,7 +69,7 @@ describe('POST /orders', () => {
     expect(order).toMatchObject({ state: 'needs_dispatch', reviewReasons: [reason] });
   });
 
-  it.each([
+  test.each([
     [{ carCount: 'too_large' }, { carCount: 21 }],
     [{ note: 'too_long' }, { note: 'я'.repeat(301) }],
     [{ destPlace: 'same_as_origin' }, { destPlace: PLACES.tverskaya }],
@@ -96,14 +96,14 @@ describe('POST /orders', () => {
     });
   });
 
-  it("refuses another passenger's payment method", async () => {
+  test("refuses another passenger's payment method", async () => {
     const { cashMethodId } = await createPassenger(server);
     await expect(
       createOrder(await createPassenger(server), { paymentMethodId: cashMethodId }),
     ).rejects.toMatchObject({ status: 404 });
   });
 
-  it('charges nothing for a guide dog', async () => {
+  test('charges nothing for a guide dog', async () => {
     const passenger = await createPassenger(server);
     const plainOrder = await createOrder(passenger);
     expect((await createOrder(passenger, { wishes: [{ code: 'pet', isGuideDog: true }] })).estimate).toBe(
@@ -111,7 +111,7 @@ describe('POST /orders', () => {
     );
   });
 
-  it('accepts a past driver as the preferred driver', async () => {
+  test('accepts a past driver as the preferred driver', async () => {
     const { passenger, driver } = await createRide(server, { state: 'done' });
     const order = await createOrder(passenger, {
       wishes: [{ code: 'preferred_driver', driverId: driver.id }],
@@ -119,7 +119,7 @@ describe('POST /orders', () => {
     expect(order.wishes).toMatchObject([{ driverId: driver.id, driverName: driver.name }]);
   });
 
-  it('refuses a preferred driver who has not driven the passenger', async () => {
+  test('refuses a preferred driver who has not driven the passenger', async () => {
     const wishes = [{ code: 'preferred_driver', driverId: (await createDriver(server)).id }];
     await expect(createOrder(await createPassenger(server), { wishes })).rejects.toMatchObject({
       fields: { 'wishes.0.driverId': 'unknown_driver' },
@@ -128,7 +128,7 @@ describe('POST /orders', () => {
 });
 
 describe('orders inserted in one batch', () => {
-  it('each get their own result', async () => {
+  test('each get their own result', async () => {
     const passenger = await createPassenger(server);
     const user = { ...passenger, role: 'passenger', language: 'ru' };
     const submitOrder = (idempotencyKey, overrides) =>
@@ -158,7 +158,7 @@ describe('orders inserted in one batch', () => {
 });
 
 describe('Idempotency-Key', () => {
-  it('makes one order from simultaneous requests', async () => {
+  test('makes one order from simultaneous requests', async () => {
     const passenger = await createPassenger(server);
     const orders = await Promise.all(Array.from({ length: 8 }, () => createOrder(passenger, {}, 'key')));
     const { items } = await passenger.api.request('GET /orders', { query: {} });
@@ -166,7 +166,7 @@ describe('Idempotency-Key', () => {
     expect(new Set(orders.map((order) => order.id))).toEqual(new Set([items[0].id]));
   });
 
-  it('returns the first order when the retry is too late for the pre-order window', async () => {
+  test('returns the first order when the retry is too late for the pre-order window', async () => {
     const passenger = await createPassenger(server);
     const overrides = { scheduledAt: server.clock.getInstantAfter({ minutes: 35 }) };
     const order = await createOrder(passenger, overrides, 'key');
@@ -174,7 +174,7 @@ describe('Idempotency-Key', () => {
     expect((await createOrder(passenger, overrides, 'key')).id).toBe(order.id);
   });
 
-  it('refuses the same key for a different order', async () => {
+  test('refuses the same key for a different order', async () => {
     const passenger = await createPassenger(server);
     await createOrder(passenger, {}, 'key');
     await expect(createOrder(passenger, { carCount: 2 }, 'key')).rejects.toMatchObject({
@@ -184,7 +184,7 @@ describe('Idempotency-Key', () => {
 });
 
 describe('GET /orders', () => {
-  it('lists the summary fields of the stored order', async () => {
+  test('lists the summary fields of the stored order', async () => {
     const passenger = await createPassenger(server);
     const order = await createOrder(passenger, {
       wishes: [CHILD_SEAT],
@@ -196,7 +196,7 @@ describe('GET /orders', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['all', [2, 1, 0]],
     ['upcoming', [1, 2, 0]],
     ['past', [0, 2, 1]],
@@ -205,7 +205,7 @@ describe('GET /orders', () => {
     const orderIds = [];
     for (const hours of [9, 5, 5]) {
       const { id } = await createOrder(passenger, { scheduledAt: server.clock.getInstantAfter({ hours }) });
-      if (scope === 'past') await passenger.api.request('POST /orders/:id/cancel', { params: { id } });
+      if (scope === 'past') await cancelOrder(passenger, id);
       orderIds.push(id);
     }
 

@@ -7,6 +7,7 @@ import { loadConfig } from '@/server/config';
 import type { RunningServer } from '@/server/server';
 import { createTestApi } from './support/api-client';
 import { createTestDatabase, type TestDatabase } from './support/database';
+import { getOrder } from './support/order-actions';
 import { createOrder } from './support/orders';
 import { startTestServer, TEST_SETTINGS } from './support/test-server';
 import { createPassenger } from './support/users';
@@ -64,7 +65,7 @@ test('a simulated driver sets off and reports a position', async () => {
   const [paymentMethod] = await passenger.api.request('GET /payment-methods');
   const { id } = await createOrder(passenger, { paymentMethodId: paymentMethod.id });
   await expect
-    .poll(async () => (await passenger.api.request('GET /orders/:id', { params: { id } })).trips[0], {
+    .poll(async () => (await getOrder(passenger, id)).trips[0], {
       interval: 200,
       timeout: 50_000,
     })

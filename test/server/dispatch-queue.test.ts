@@ -1,4 +1,4 @@
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { createOrder, createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
 import { createDispatcher, createDriver, createPassenger } from './support/users';
@@ -27,7 +27,7 @@ const getQueue = (query) => dispatcher.api.request('GET /dispatch/orders', { que
 const getOrderNames = (items) =>
   items.map(({ id }) => Object.keys(orders).find((name) => orders[name].id === id));
 
-it.each([
+test.each([
   [{}, ['elderly', 'searching', 'assigned']],
   [{ filter: 'unassigned' }, ['elderly', 'searching']],
   [{ filter: 'custom' }, ['elderly']],
@@ -40,14 +40,14 @@ it.each([
   expect(getOrderNames((await getQueue(query)).items)).toEqual(expectedNames);
 });
 
-it.each(['8 (916) 555-44-33', '44-33', 'КОВАЛЕВ петр', 'm555op 197', 'м 555'])(
+test.each(['8 (916) 555-44-33', '44-33', 'КОВАЛЕВ петр', 'm555op 197', 'м 555'])(
   'finds open and finished orders by "%s"',
   async (q) => {
     expect(getOrderNames((await getQueue({ state: 'all', q })).items)).toEqual(['assigned', 'finished']);
   },
 );
 
-it('counts open orders by state and filter', async () => {
+test('counts open orders by state and filter', async () => {
   expect((await getQueue({ q: 'smith' })).counts).toEqual({
     open: 3,
     needs_dispatch: 1,
@@ -58,7 +58,7 @@ it('counts open orders by state and filter', async () => {
   });
 });
 
-it('pages from open orders into finished ones', async () => {
+test('pages from open orders into finished ones', async () => {
   const items = [];
   let cursor;
   do {

@@ -1,14 +1,21 @@
-import { describe, expect, it } from 'vitest';
-import { cancelTrip, getDispatchOrder, getOrder, NANNY_WISHES, setTripState } from './support/order-actions';
+import { describe, expect, test } from 'vitest';
+import { MINUTE_MS } from '@/domain/moscow-time';
+import {
+  cancelTrip,
+  getDispatchOrder,
+  getOrder,
+  NANNY_WISHES,
+  reportHandover,
+  setTripState,
+} from './support/order-actions';
 import { advanceTrip, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
 
 const server = setUpServer();
-const MINUTE_MS = 60_000;
 
 describe('trip states', () => {
-  it('completes the order at the estimate', async () => {
+  test('completes the order at the estimate', async () => {
     const { order } = await createRide(server, { state: 'done' });
     expect(order).toMatchObject({
       state: 'completed',
@@ -16,7 +23,7 @@ describe('trip states', () => {
     });
   });
 
-  it('records each change with its actor', async () => {
+  test('records each change with its actor', async () => {
     const { dispatcher, order } = await createRide(server, { state: 'en_route' });
     const { events } = await getDispatchOrder(dispatcher, order.id);
     expect(events.map((event) => [event.type, event.actorRole])).toEqual([
@@ -26,7 +33,7 @@ describe('trip states', () => {
     ]);
   });
 
-  it('refuses to skip a state', async () => {
+  test('refuses to skip a state', async () => {
     const { driver, tripId } = await createRide(server);
     await expect(setTripState(driver, tripId, 'done')).rejects.toMatchObject({
       status: 409,
@@ -34,7 +41,7 @@ describe('trip states', () => {
     });
   });
 
-  it('applies a repeated tap once', async () => {
+  test('applies a repeated tap once', async () => {
     const { dispatcher, driver, order, tripId } = await createRide(server, { state: 'en_route' });
     await setTripState(driver, tripId, 'en_route');
     expect(
@@ -42,7 +49,7 @@ describe('trip states', () => {
     ).toHaveLength(1);
   });
 
-  it('allows a driver one active trip', async () => {
+  test('allows a driver one active trip', async () => {
     const { driver } = await createRide(server, { state: 'en_route' });
     const { tripId } = await createRide(server, {
       driver,
@@ -53,7 +60,7 @@ describe('trip states', () => {
     });
   });
 
-  it('hides a trip from its driver an hour after it ends', async () => {
+  test('hides a trip from its driver an hour after it ends', async () => {
     const { driver } = await createRide(server, { state: 'done' });
     server.clock.advance({ minutes: 61 });
     expect(await driver.api.request('GET /driver/trips')).toEqual([]);
@@ -61,7 +68,7 @@ describe('trip states', () => {
 });
 
 describe('cancelling', () => {
-  it('lowers the total when one of three cars is cancelled', async () => {
+  test('lowers the total when one of three cars is cancelled', async () => {
     const { passenger, order, tripId } = await createRide(server, { order: { carCount: 3 } });
     expect(await cancelTrip(passenger, tripId)).toMatchObject({
       state: 'confirmed',
@@ -69,12 +76,12 @@ describe('cancelling', () => {
     });
   });
 
-  it('is refused in on_trip', async () => {
+  test('is refused in on_trip', async () => {
     const { passenger, tripId } = await createRide(server, { state: 'on_trip' });
     await expect(cancelTrip(passenger, tripId)).rejects.toMatchObject({ status: 409 });
   });
 
-  it('wins over a tap that the driver queued earlier', async () => {
+  test('wins over a tap that the driver queued earlier', async () => {
     const { passenger, driver, tripId } = await createRide(server, { state: 'arrived' });
     await cancelTrip(passenger, tripId);
     await expect(setTripState(driver, tripId, 'on_trip', { delayMs: MINUTE_MS })).rejects.toMatchObject({
@@ -96,7 +103,7 @@ describe('paid waiting', () => {
     return receipt.find((line) => line.kind === 'waiting')?.minutes ?? 0;
   }
 
-  it.each([
+  test.each([
     ['after 10 free minutes', {}, 15],
     ['after 15 free minutes in VIP', { order: { class: 'vip' } }, 10],
     [
@@ -117,7 +124,7 @@ describe('paid waiting', () => {
     expect(await getPaidMinutes(scenario)).toBe(expectedMinutes);
   });
 
-  it('runs from the booked time when the car is early', async () => {
+  test('runs from the booked time when the car is early', async () => {
     const order = { scheduledAt: server.clock.getInstantAfter({ minutes: 40 }) };
     expect(await getPaidMinutes({ order, waitingMinutes: 53 })).toBe(3);
   });
@@ -125,10 +132,8 @@ describe('paid waiting', () => {
 
 describe('child handover', () => {
   const createNannyRide = () => createRide(server, { state: 'on_trip', order: { wishes: NANNY_WISHES } });
-  const reportHandover = (driver, id, body) =>
-    driver.api.request('POST /trips/:id/handover', { params: { id }, body });
 
-  it('shows the parent who received the child', async () => {
+  test('shows the parent who received the child', async () => {
     const { passenger, driver, order, tripId } = await createNannyRide();
     await reportHandover(driver, tripId, { outcome: 'handed_over', recipientName: 'Ирина' });
     expect((await getOrder(passenger, order.id)).trips[0].handover).toMatchObject({
@@ -137,12 +142,12 @@ describe('child handover', () => {
     });
   });
 
-  it('is not recorded when the driver finishes the trip', async () => {
+  test('is not recorded when the driver finishes the trip', async () => {
     const { driver, tripId } = await createNannyRide();
     expect((await advanceTrip(driver, tripId, 'done')).handover).toBeNull();
   });
 
-  it('is not recorded when dispatch closes the trip', async () => {
+  test('is not recorded when dispatch closes the trip', async () => {
     const { dispatcher, tripId } = await createNannyRide();
     const order = await dispatcher.api.request('POST /dispatch/trips/:id/close', {
       params: { id: tripId },
@@ -151,13 +156,13 @@ describe('child handover', () => {
     expect(order.trips[0]).toMatchObject({ state: 'done', handover: null });
   });
 
-  it('keeps the driver from finishing after nobody came', async () => {
+  test('keeps the driver from finishing after nobody came', async () => {
     const { driver, tripId } = await createNannyRide();
     await reportHandover(driver, tripId, { outcome: 'nobody_came' });
     await expect(setTripState(driver, tripId, 'done')).rejects.toMatchObject({ code: 'handover_pending' });
   });
 
-  it('alerts dispatch when nobody came', async () => {
+  test('alerts dispatch when nobody came', async () => {
     const { dispatcher, driver, order, tripId } = await createNannyRide();
     await reportHandover(driver, tripId, { outcome: 'nobody_came' });
     expect((await getDispatchOrder(dispatcher, order.id)).alerts).toEqual(['nobody_came']);

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { approveOrder, CHILD_SEAT, getDispatchOrder, putWishes, setTripState } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
@@ -7,7 +7,7 @@ import { createDispatcher, createPassenger } from './support/users';
 
 const server = setUpServer();
 
-it('shows an added wish to the driver', async () => {
+test('shows an added wish to the driver', async () => {
   const { passenger, driver, order } = await createRide(server);
   await putWishes(passenger, order.id, [CHILD_SEAT]);
   expect(await driver.api.request('GET /driver/trips')).toMatchObject([
@@ -15,7 +15,7 @@ it('shows an added wish to the driver', async () => {
   ]);
 });
 
-it('reprices on the booked tariff after the tariff has changed', async () => {
+test('reprices on the booked tariff after the tariff has changed', async () => {
   const { passenger, dispatcher, order } = await createRide(server, { order: { class: 'vip' } });
   await dispatcher.api.request('PUT /dispatch/tariffs/:class', {
     params: { class: 'vip' },
@@ -24,7 +24,7 @@ it('reprices on the booked tariff after the tariff has changed', async () => {
   expect((await putWishes(passenger, order.id, [CHILD_SEAT])).estimate).toBe(order.estimate + 300);
 });
 
-it('moves an approved price by the surcharge alone', async () => {
+test('moves an approved price by the surcharge alone', async () => {
   const passenger = await createPassenger(server);
   const order = await createOrder(passenger, {
     destPlace: PLACES.tver,
@@ -34,7 +34,7 @@ it('moves an approved price by the surcharge alone', async () => {
   expect((await putWishes(passenger, order.id, [{ code: 'luggage', quantity: 2 }])).estimate).toBe(15_200);
 });
 
-it('refuses an edit once any car has arrived', async () => {
+test('refuses an edit once any car has arrived', async () => {
   const { passenger, order } = await createRide(server, { state: 'arrived', order: { carCount: 2 } });
   await expect(putWishes(passenger, order.id, [CHILD_SEAT])).rejects.toMatchObject({
     status: 409,
@@ -42,7 +42,7 @@ it('refuses an edit once any car has arrived', async () => {
   });
 });
 
-it('either shows an edit that races Arrived to the driver, or refuses it', async () => {
+test('either shows an edit that races Arrived to the driver, or refuses it', async () => {
   for (let attempt = 0; attempt < 10; attempt++) {
     const { passenger, driver, order, tripId } = await createRide(server, { state: 'en_route' });
     const [edit, arrival] = await Promise.allSettled([
@@ -56,7 +56,7 @@ it('either shows an edit that races Arrived to the driver, or refuses it', async
   }
 });
 
-it("keeps the driver's confirmation only for unchanged wishes", async () => {
+test("keeps the driver's confirmation only for unchanged wishes", async () => {
   const { passenger, driver, order, tripId } = await createRide(server, {
     order: { wishes: [CHILD_SEAT, { code: 'pet' }] },
   });
@@ -68,13 +68,13 @@ it("keeps the driver's confirmation only for unchanged wishes", async () => {
   expect(editedOrder.trips[0].confirmedWishIds).toEqual([order.wishes[1].id]);
 });
 
-it('flags a wish that the assigned car cannot meet', async () => {
+test('flags a wish that the assigned car cannot meet', async () => {
   const { passenger, dispatcher, order } = await createRide(server);
   await putWishes(passenger, order.id, [{ code: 'pet' }]);
   expect((await getDispatchOrder(dispatcher, order.id)).customReasons).toEqual(['wish_unmet']);
 });
 
-it('flags added elderly help until dispatch reviews it', async () => {
+test('flags added elderly help until dispatch reviews it', async () => {
   const [passenger, dispatcher] = [await createPassenger(server), await createDispatcher(server)];
   const order = await createOrder(passenger);
   await putWishes(passenger, order.id, [{ code: 'elderly_help' }]);

@@ -1,8 +1,9 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { getOrder } from './support/order-actions';
 import { buildOrderBody, createRide } from './support/orders';
 import { requestRental } from './support/rentals';
 import { setUpServer } from './support/set-up-server';
+import { blockStaffMember } from './support/staff';
 import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
 
 const server = setUpServer();
@@ -20,27 +21,27 @@ describe('drivers', () => {
   const updateDriver = ({ id }, body) =>
     dispatcher.api.request('PATCH /dispatch/drivers/:id', { params: { id }, body });
 
-  it('stores the phone and the plate in normal form', async () => {
+  test('stores the phone and the plate in normal form', async () => {
     expect(await addDriver('8 (925) 111-22-33')).toMatchObject({ phone: '+79251112233', plate: 'А001МР77' });
   });
 
-  it('converts someone who signed in before being added', async () => {
+  test('converts someone who signed in before being added', async () => {
     const passenger = await createPassenger(server);
     expect((await addDriver(passenger.phone)).id).toBe(passenger.id);
   });
 
-  it("refuses a customer's phone", async () => {
+  test("refuses a customer's phone", async () => {
     const { passenger } = await createRide(server);
     await expect(addDriver(passenger.phone)).rejects.toMatchObject({ fields: { phone: 'phone_taken' } });
   });
 
-  it('refuses the phone of a customer who has only a rental request', async () => {
+  test('refuses the phone of a customer who has only a rental request', async () => {
     const passenger = await createPassenger(server);
     await requestRental(passenger);
     await expect(addDriver(passenger.phone)).rejects.toMatchObject({ fields: { phone: 'phone_taken' } });
   });
 
-  it('keeps the fields that an edit omits', async () => {
+  test('keeps the fields that an edit omits', async () => {
     const driver = await createDriver(server, { childSeats: { 2: 1 }, acceptsPets: true });
     expect(await updateDriver(driver, { car: 'Audi A6' })).toMatchObject({
       car: 'Audi A6',
@@ -50,7 +51,7 @@ describe('drivers', () => {
     });
   });
 
-  it("returns a blocked driver's future trips to the queue", async () => {
+  test("returns a blocked driver's future trips to the queue", async () => {
     const { passenger, driver, order } = await createRide(server);
     await updateDriver(driver, { isBlocked: true });
     expect((await getOrder(passenger, order.id)).trips).toMatchObject([
@@ -58,7 +59,7 @@ describe('drivers', () => {
     ]);
   });
 
-  it("ends a blocked driver's sessions", async () => {
+  test("ends a blocked driver's sessions", async () => {
     const driver = await createDriver(server);
     await driver.api.request('GET /driver/me');
     await updateDriver(driver, { isBlocked: true });
@@ -67,17 +68,14 @@ describe('drivers', () => {
 });
 
 describe('dispatchers', () => {
-  it('cannot block themselves', async () => {
-    const request = dispatcher.api.request('PATCH /dispatch/dispatchers/:id', {
-      params: { id: dispatcher.id },
-      body: { isBlocked: true },
-    });
+  test('cannot block themselves', async () => {
+    const request = blockStaffMember(dispatcher, 'dispatchers', dispatcher);
     await expect(request).rejects.toMatchObject({ code: 'cannot_block_self' });
   });
 });
 
 describe('tariffs', () => {
-  it('accepts a decimal comma and keeps omitted surcharges', async () => {
+  test('accepts a decimal comma and keeps omitted surcharges', async () => {
     await dispatcher.api.request('PUT /dispatch/tariffs/:class', {
       params: { class: 'minivan' },
       body: { base: 400, perKm: '18,50', perMin: 20, minFare: 900, wishSurcharges: { pet: 450 } },
@@ -91,7 +89,7 @@ describe('tariffs', () => {
 });
 
 describe('phone orders', () => {
-  it("appear among the caller's own orders", async () => {
+  test("appear among the caller's own orders", async () => {
     const passenger = await createPassenger(server);
     const { caller } = await dispatcher.api.request('POST /dispatch/callers/lookup', {
       body: { phone: passenger.phone.replace('+7', '8 ') },

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { isDriverConnected } from '@/server/realtime/driver-presence';
 import { deliverSms, listNoticeKinds } from './support/notices';
+import { cancelOrder } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
 import { connectSocket } from './support/sockets';
@@ -112,7 +113,7 @@ describe('reminder', () => {
 
   test('is dropped on cancel', async () => {
     const { passenger, params, countSmsAfter } = await createPreorder(180);
-    await passenger.api.request('POST /orders/:id/cancel', { params });
+    await cancelOrder(passenger, params.id);
     expect(await countSmsAfter(120)).toBe(0);
   });
 

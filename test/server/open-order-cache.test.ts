@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { cancelOrder } from './support/order-actions';
 import { createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
 import { createDispatcher, createDriver } from './support/users';
@@ -11,7 +12,7 @@ test('the queue shows a change to an order that it has already listed', async ()
   const { open: initialCount } = await getQueueCounts(await createDispatcher(server));
   const { passenger, dispatcher, order } = await createRide(server);
   expect((await getQueueCounts(dispatcher)).open).toBe(initialCount + 1);
-  await passenger.api.request('POST /orders/:id/cancel', { params: { id: order.id } });
+  await cancelOrder(passenger, order.id);
   expect((await getQueueCounts(dispatcher)).open).toBe(initialCount);
 });
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { deliverSms, listNoticeKinds } from './support/notices';
+import { approveOrder, assignDriver, cancelTrip, reportHandover } from './support/order-actions';
 import { advanceTrip, buildOrderBody, createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
+import { assignNanny, createNanny } from './support/staff';
 import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
 
 const server = setUpServer();
@@ -89,7 +91,7 @@ describe('SMS to the passenger', () => {
 
 test("tells only the driver of the passenger's own cancellation", async () => {
   const { passenger, driver, tripId } = await createRide(server);
-  await passenger.api.request('POST /trips/:id/cancel', { params: { id: tripId } });
+  await cancelTrip(passenger, tripId);
   expect(await listNoticeKinds(driver)).toEqual(['driver_assigned', 'cancelled']);
   expect(await listNoticeKinds(passenger)).toEqual(['driver_assigned']);
 });
@@ -114,23 +116,15 @@ describe('a trip with a nanny', () => {
       order: { wishes: [{ code: 'child_seat', seatCategory: '2' }, { code: 'nanny' }] },
     });
     const params = { id: ride.tripId };
-    const nanny = await ride.dispatcher.api.request('POST /dispatch/nannies', {
-      body: { name: 'Мария Орлова', phone: generatePhone() },
-    });
-    await ride.dispatcher.api.request('POST /dispatch/trips/:id/nanny', {
-      params,
-      body: { nannyId: nanny.id },
-    });
+    const nanny = await createNanny(ride.dispatcher, 'Мария Орлова');
+    await assignNanny(ride.dispatcher, params.id, nanny);
     await advanceTrip(ride.driver, ride.tripId, 'on_trip');
     return { ...ride, params };
   }
 
   test('tells the parent of the nanny and of who met the child', async () => {
     const { passenger, driver, params } = await startNannyTrip();
-    await driver.api.request('POST /trips/:id/handover', {
-      params,
-      body: { outcome: 'handed_over', recipientName: 'Вера Павловна' },
-    });
+    await reportHandover(driver, params.id, { outcome: 'handed_over', recipientName: 'Вера Павловна' });
     await advanceTrip(driver, params.id, 'done');
     expect(await listNoticeKinds(passenger)).toEqual([
       'driver_assigned',
@@ -145,7 +139,7 @@ describe('a trip with a nanny', () => {
 
   test('alerts the parent and dispatch when nobody came', async () => {
     const { passenger, driver, dispatcher, params } = await startNannyTrip();
-    await driver.api.request('POST /trips/:id/handover', { params, body: { outcome: 'nobody_came' } });
+    await reportHandover(driver, params.id, { outcome: 'nobody_came' });
     expect(await deliverSms(server, passenger.phone)).toContainEqual(
       expect.stringContaining('никто не встретил'),
     );
@@ -163,14 +157,11 @@ describe('a trip with a nanny', () => {
 test('announces only the first and the last car of a 12-car order', async () => {
   const rider = { name: 'Гость', phone: generatePhone() };
   const { dispatcher, passenger, params } = await createSearchingOrder({ carCount: 12, rider });
-  const { trips } = await dispatcher.api.request('POST /dispatch/orders/:id/approve', { params, body: {} });
+  const { trips } = await approveOrder(dispatcher, params.id);
 
   for (const { id } of trips) {
     const driver = await createDriver(server);
-    await dispatcher.api.request('POST /dispatch/trips/:id/assign', {
-      params: { id },
-      body: { driverId: driver.id },
-    });
+    await assignDriver(dispatcher, id, driver);
     await advanceTrip(driver, id, 'arrived');
   }
 

@@ -1,7 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
 import type { Coordinates } from '@/domain/geometry';
 import { estimateRoute } from '@/domain/route-estimate';
-import { buildLocationReport } from './support/locations';
+import { buildLocationReport, postLocation } from './support/locations';
+import { getOrder } from './support/order-actions';
 import { advanceTrip, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -27,8 +28,7 @@ async function startRide(options: Parameters<typeof createRide>[1] = { state: 'e
     listLatitudes: async () => (await listUpdates()).map((update) => update.driverLat),
     sendFix: (point: Coordinates, seconds = 0) =>
       driverSocket.send('driver:location', buildLocationReport(ride.tripId, point, seconds)),
-    getTrip: async () =>
-      (await ride.passenger.api.request('GET /orders/:id', { params: { id: ride.order.id } })).trips[0]!,
+    getTrip: async () => (await getOrder(ride.passenger, ride.order.id)).trips[0]!,
   };
 }
 
@@ -65,7 +65,7 @@ describe('relay', () => {
   test("sends an idle driver's position to dispatch", async () => {
     const dispatcherSocket = await connectSocket(server, await createDispatcher(server));
     const driver = await createDriver(server);
-    await driver.api.request('POST /driver/location', { body: buildLocationReport(null, arbat) });
+    await postLocation(driver, null, arbat);
     await expect
       .poll(() => dispatcherSocket.listEvents('fleet:positions').flat())
       .toContainEqual(expect.objectContaining({ driverId: driver.id, lat: arbat.lat }));

@@ -1,11 +1,12 @@
 import pg from 'pg';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { buildLocationReport } from './support/locations';
+import { postLocation } from './support/locations';
 import { getOrder } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
 import { connectSocket } from './support/sockets';
+import { blockStaffMember } from './support/staff';
 import { createDispatcher, createDriver, createPassenger } from './support/users';
 
 // Each test forces one interleaving that the busy-day simulation would hit only by chance.
@@ -56,10 +57,7 @@ test('an address changed while another amendment is being routed is kept', async
 test('a dispatcher blocked during the handshake keeps no socket', async () => {
   const [dispatcher, colleague] = [await createDispatcher(server), await createDispatcher(server)];
   runDuringNextCall(server.context.sessions, 'authenticate', () =>
-    colleague.api.request('PATCH /dispatch/dispatchers/:id', {
-      params: { id: dispatcher.id },
-      body: { isBlocked: true },
-    }),
+    blockStaffMember(colleague, 'dispatchers', dispatcher),
   );
   const { socket } = await connectSocket(server, dispatcher);
   await expect.poll(() => socket.connected).toBe(false);
@@ -86,7 +84,7 @@ test('two fills that rank the same drivers in opposite orders do not deadlock', 
   const orders = [];
   for (const originPlace of [PLACES.tverskaya, PLACES.moscowCity]) {
     const driver = await createDriver(server, { class: 'minivan' });
-    await driver.api.request('POST /driver/location', { body: buildLocationReport(null, originPlace) });
+    await postLocation(driver, null, originPlace);
     orders.push(await createOrder(passenger, { class: 'minivan', originPlace, carCount: 2 }));
   }
   const query = vi.spyOn(pg.Client.prototype, 'query');

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { isDriverConnected } from '@/server/realtime/driver-presence';
 import { buildLocationReport } from './support/locations';
+import { cancelTrip } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -48,7 +49,7 @@ test('refuses fixes for a trip that was cancelled on the other server', async ()
   const driverSocket = await connectSocket(peer, driver);
   await driverSocket.send('driver:location', buildLocationReport(tripId, PLACES.arbat, 0));
 
-  await passenger.api.request('POST /trips/:id/cancel', { params: { id: tripId } });
+  await cancelTrip(passenger, tripId);
   await expect.poll(() => driverSocket.listEvents('trip:update').at(-1)?.state).toBe('cancelled');
 
   expect(

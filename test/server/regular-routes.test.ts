@@ -1,19 +1,16 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { addCalendarDays, createMoscowInstant, getMoscowDate } from '@/domain/moscow-time';
 import { regularRidesJob } from '@/server/regular-routes/jobs';
 import { TEST_START_DATE } from './support/clock';
-import {
-  assignDriver,
-  createEmployee,
-  getDispatchOrder,
-  NANNY_WISHES,
-  putWishes,
-} from './support/order-actions';
+import { createCompany, createEmployee } from './support/company-accounts';
+import { listNoticeKinds } from './support/notices';
+import { assignDriver, getDispatchOrder, listOrders, NANNY_WISHES, putWishes } from './support/order-actions';
 import { createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { activateRoute, requestRoute } from './support/regular-routes';
 import { setUpServer } from './support/set-up-server';
-import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
+import { assignNanny, blockStaffMember, createNanny } from './support/staff';
+import { createDispatcher, createDriver, createPassenger } from './support/users';
 
 const server = setUpServer();
 const sunday = TEST_START_DATE;
@@ -29,32 +26,27 @@ beforeEach(async () => {
 const createActiveRoute = async (overrides) =>
   activateRoute(dispatcher, await requestRoute(passenger, overrides), { driverId: driver.id });
 const runRidesJob = () => regularRidesJob.run(server.context, {});
-const listUpcomingOrders = async () =>
-  (await passenger.api.request('GET /orders', { query: { scope: 'upcoming' } })).items;
+
 const listUpcomingDates = async () =>
-  (await listUpcomingOrders()).map((order) => getMoscowDate(order.scheduledAt));
-const listNoticeKinds = async (user) =>
-  (await user.api.request('GET /notices', { query: {} })).items.map((notice) => notice.kind);
+  (await listOrders(passenger, 'upcoming')).map((order) => getMoscowDate(order.scheduledAt));
 
 describe('activation', () => {
-  it('orders a week of approved rides, assigned to the permanent driver', async () => {
+  test('orders a week of approved rides, assigned to the permanent driver', async () => {
     await createActiveRoute({ wishes: [{ code: 'elderly_help' }] });
-    expect(await listUpcomingOrders()).toMatchObject(
+    expect(await listOrders(passenger, 'upcoming')).toMatchObject(
       Array(3).fill({ state: 'confirmed', trips: [{ state: 'assigned', driverId: driver.id }] }),
     );
   });
 
-  it("runs a Monday 00:30 route on Moscow's Monday", async () => {
+  test("runs a Monday 00:30 route on Moscow's Monday", async () => {
     await createActiveRoute({ weekdays: [1], time: '00:30' });
-    expect((await listUpcomingOrders()).map((order) => order.scheduledAt)).toEqual([
+    expect((await listOrders(passenger, 'upcoming')).map((order) => order.scheduledAt)).toEqual([
       `${sunday}T21:30:00.000Z`,
     ]);
   });
 
-  it('names the same nanny on every ride', async () => {
-    const nanny = await dispatcher.api.request('POST /dispatch/nannies', {
-      body: { name: 'Вера', phone: generatePhone() },
-    });
+  test('names the same nanny on every ride', async () => {
+    const nanny = await createNanny(dispatcher, 'Вера');
     const { rides } = await activateRoute(
       dispatcher,
       await requestRoute(passenger, { wishes: NANNY_WISHES }),
@@ -67,7 +59,7 @@ describe('activation', () => {
     expect(orders.map((order) => order.trips[0].nanny.id)).toEqual(Array(3).fill(nanny.id));
   });
 
-  it('refuses a second Monday 08:00 route for the same driver, naming the first', async () => {
+  test('refuses a second Monday 08:00 route for the same driver, naming the first', async () => {
     const { number } = await createActiveRoute({ weekdays: [1] });
     await expect(createActiveRoute({ weekdays: [1] })).rejects.toMatchObject({
       code: 'driver_route_conflict',
@@ -75,7 +67,7 @@ describe('activation', () => {
     });
   });
 
-  it('refuses a driver whose pre-order next month overlaps, naming the order', async () => {
+  test('refuses a driver whose pre-order next month overlaps, naming the order', async () => {
     const scheduledAt = createMoscowInstant(addCalendarDays(monday, 28), '08:10').toISOString();
     const { order } = await createRide(server, { driver, order: { scheduledAt } });
     await expect(createActiveRoute()).rejects.toMatchObject({
@@ -84,7 +76,7 @@ describe('activation', () => {
     });
   });
 
-  it('keeps the permanent driver from a pre-order that overlaps a ride next month', async () => {
+  test('keeps the permanent driver from a pre-order that overlaps a ride next month', async () => {
     await createActiveRoute();
     const scheduledAt = createMoscowInstant(addCalendarDays(monday, 28), '08:10').toISOString();
     await expect(createRide(server, { driver, order: { scheduledAt } })).rejects.toMatchObject({
@@ -92,19 +84,19 @@ describe('activation', () => {
     });
   });
 
-  it('requires a driver when a permanent one was asked for', async () => {
+  test('requires a driver when a permanent one was asked for', async () => {
     await expect(activateRoute(dispatcher, await requestRoute(passenger), {})).rejects.toMatchObject({
       fields: { driverId: 'required' },
     });
   });
 
-  it('requires a price when the route leaves the service area', async () => {
+  test('requires a price when the route leaves the service area', async () => {
     await expect(createActiveRoute({ dest: PLACES.tver })).rejects.toMatchObject({
       fields: { price: 'required' },
     });
   });
 
-  it('moves coming rides to a new permanent driver', async () => {
+  test('moves coming rides to a new permanent driver', async () => {
     const newDriver = await createDriver(server);
     const { rides } = await activateRoute(dispatcher, await createActiveRoute(), { driverId: newDriver.id });
     expect(rides.map((ride) => ride.order.driverId)).toEqual(Array(3).fill(newDriver.id));
@@ -112,19 +104,16 @@ describe('activation', () => {
 });
 
 describe('the rides job', () => {
-  it('makes one order per date however often it runs', async () => {
+  test('makes one order per date however often it runs', async () => {
     await createActiveRoute({ weekdays: [1] });
     server.clock.advance({ days: 1 });
     await Promise.all([runRidesJob(), runRidesJob(), runRidesJob()]);
     expect(await listUpcomingDates()).toEqual([monday, addCalendarDays(monday, 7)]);
   });
 
-  it('leaves a ride to dispatch when the permanent driver is blocked', async () => {
+  test('leaves a ride to dispatch when the permanent driver is blocked', async () => {
     const { rides } = await createActiveRoute();
-    await dispatcher.api.request('PATCH /dispatch/drivers/:id', {
-      params: { id: driver.id },
-      body: { isBlocked: true },
-    });
+    await blockStaffMember(dispatcher, 'drivers', driver);
     const order = await getDispatchOrder(dispatcher, rides[0].order.id);
     expect(order.customReasons).toEqual(['requested_driver']);
 
@@ -133,10 +122,8 @@ describe('the rides job', () => {
     expect(events.at(-1).details.isSubstitute).toBe(true);
   });
 
-  it("reports a ride over the company's limit once, to the passenger and to dispatch", async () => {
-    const company = await dispatcher.api.request('POST /dispatch/companies', {
-      body: { name: 'Вектор', monthlyLimit: 100 },
-    });
+  test("reports a ride over the company's limit once, to the passenger and to dispatch", async () => {
+    const company = await createCompany(dispatcher, { monthlyLimit: 100 });
     passenger = await createEmployee(server, company);
     const { rides } = await createActiveRoute({
       weekdays: [1],
@@ -160,33 +147,33 @@ describe('the passenger', () => {
   const setPause = ({ id }, pause) =>
     passenger.api.request('PUT /route-requests/:id/pause', { params: { id }, body: { pause } });
 
-  it('skips a day, which the job does not order again', async () => {
+  test('skips a day, which the job does not order again', async () => {
     await setSkipped(await createActiveRoute(), tuesday, true);
     await runRidesJob();
     expect(await listUpcomingDates()).toEqual([monday, wednesday]);
   });
 
-  it('restores a skipped day', async () => {
+  test('restores a skipped day', async () => {
     const route = await createActiveRoute();
     await setSkipped(route, tuesday, true);
     await setSkipped(route, tuesday, false);
     expect(await listUpcomingDates()).toEqual([monday, tuesday, wednesday]);
   });
 
-  it('pauses a range of dates', async () => {
+  test('pauses a range of dates', async () => {
     await setPause(await createActiveRoute(), { startDate: monday, endDate: tuesday });
     await runRidesJob();
     expect(await listUpcomingDates()).toEqual([wednesday]);
   });
 
-  it('resumes a paused route', async () => {
+  test('resumes a paused route', async () => {
     const route = await createActiveRoute();
     await setPause(route, { startDate: monday, endDate: tuesday });
     await setPause(route, null);
     expect(await listUpcomingDates()).toEqual([monday, tuesday, wednesday]);
   });
 
-  it('ends the route and its coming rides', async () => {
+  test('ends the route and its coming rides', async () => {
     const { id } = await createActiveRoute();
     await passenger.api.request('POST /route-requests/:id/end', { params: { id } });
     await runRidesJob();
@@ -195,37 +182,32 @@ describe('the passenger', () => {
 });
 
 describe('a route with a nanny', () => {
-  const createNanny = () =>
-    dispatcher.api.request('POST /dispatch/nannies', { body: { name: 'Вера', phone: generatePhone() } });
   const listNannyIds = async () =>
     (await driver.api.request('GET /driver/trips')).map((trip) => trip.nanny?.id);
   let route;
 
   beforeEach(async () => {
-    const nanny = await createNanny();
+    const nanny = await createNanny(dispatcher);
     route = await activateRoute(dispatcher, await createActiveRoute({ wishes: NANNY_WISHES }), {
       nannyId: nanny.id,
     });
   });
 
-  it("leaves a substitute on her ride when the route's nanny changes", async () => {
-    const [substitute, newNanny] = [await createNanny(), await createNanny()];
+  test("leaves a substitute on her ride when the route's nanny changes", async () => {
+    const [substitute, newNanny] = [await createNanny(dispatcher), await createNanny(dispatcher)];
     const [{ id }] = await driver.api.request('GET /driver/trips');
-    await dispatcher.api.request('POST /dispatch/trips/:id/nanny', {
-      params: { id },
-      body: { nannyId: substitute.id },
-    });
+    await assignNanny(dispatcher, id, substitute);
     await activateRoute(dispatcher, route, { nannyId: newNanny.id });
     expect(await listNannyIds()).toEqual([substitute.id, newNanny.id, newNanny.id]);
   });
 
-  it('takes a removed nanny off the coming rides', async () => {
+  test('takes a removed nanny off the coming rides', async () => {
     await activateRoute(dispatcher, route, { nannyId: null });
     expect(await listNannyIds()).toEqual([undefined, undefined, undefined]);
   });
 });
 
-it('prices a wish edit on the surcharges that the approved price of a route included', async () => {
+test('prices a wish edit on the surcharges that the approved price of a route included', async () => {
   await activateRoute(dispatcher, await requestRoute(passenger, { class: 'vip', wishes: NANNY_WISHES }), {
     driverId: driver.id,
     price: 3000,
@@ -237,6 +219,6 @@ it('prices a wish edit on the surcharges that the approved price of a route incl
   server.clock.advance({ days: 7 });
   await runRidesJob();
 
-  const { id } = (await listUpcomingOrders()).at(-1);
+  const { id } = (await listOrders(passenger, 'upcoming')).at(-1);
   expect((await putWishes(passenger, id, [])).estimate).toBe(3000 - 2000 - 300);
 });

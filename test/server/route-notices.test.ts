@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { getMoscowTime } from '@/domain/moscow-time';
 import { deliverSms, listNoticeKinds } from './support/notices';
+import { assignDriver } from './support/order-actions';
 import { advanceTrip } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -65,14 +66,8 @@ test('announces a substitute for one ride, and the return of the permanent drive
   const substitute = await createDriver(server);
   const params = { id: firstTripId };
 
-  await dispatcher.api.request('POST /dispatch/trips/:id/assign', {
-    params,
-    body: { driverId: substitute.id, replaces: driver.id },
-  });
-  await dispatcher.api.request('POST /dispatch/trips/:id/assign', {
-    params,
-    body: { driverId: driver.id, replaces: substitute.id },
-  });
+  await assignDriver(dispatcher, params.id, substitute, { replaces: driver.id });
+  await assignDriver(dispatcher, params.id, driver, { replaces: substitute.id });
 
   expect(await listNoticeKinds(passenger)).toEqual([
     'route_activated',

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { cancelTrip } from './support/order-actions';
 import { createOrder, createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
 import { connectSocket } from './support/sockets';
@@ -65,7 +66,7 @@ test('announces a new order to its booker and to dispatch only', async () => {
 test('sends a cancellation to the driver as trip:update', async () => {
   const { passenger, driver, tripId } = await createRide(server);
   const driverSocket = await connectSocket(server, driver);
-  await passenger.api.request('POST /trips/:id/cancel', { params: { id: tripId } });
+  await cancelTrip(passenger, tripId);
   await expect
     .poll(() => driverSocket.listEvents('trip:update'))
     .toMatchObject([{ tripId, state: 'cancelled' }]);

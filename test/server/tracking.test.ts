@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { buildLocationReport } from './support/locations';
+import { postLocation } from './support/locations';
 import { deliverSms } from './support/notices';
 import { advanceTrip, createRide } from './support/orders';
 import { PLACES } from './support/places';
@@ -10,9 +10,7 @@ const server = setUpServer();
 
 async function startTrackedRide() {
   const ride = await createRide(server, { state: 'en_route', order: { note: 'Код домофона 42' } });
-  await ride.driver.api.request('POST /driver/location', {
-    body: buildLocationReport(ride.tripId, PLACES.arbat),
-  });
+  await postLocation(ride.driver, ride.tripId, PLACES.arbat);
   return { ...ride, params: { token: ride.order.trackingUrl!.split('/').at(-1)! } };
 }
 

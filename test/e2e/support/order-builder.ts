@@ -41,10 +41,6 @@ export async function submitOrder(page: Page, passenger: TestPassenger) {
   return readOpenedOrder(page, passenger);
 }
 
-export async function listOrders(passenger: TestPassenger) {
-  return (await passenger.api.request('GET /orders', { query: {} })).items;
-}
-
 /** Parses the amount that ends the text of `locator`, such as `3 032 ₽`. */
 export async function readRoubles(locator: Locator): Promise<number> {
   const [amount] = /[\d\u00A0]+₽$/.exec((await locator.innerText()).trim())!;

@@ -1,7 +1,8 @@
-import { buildLocationReport } from '@/test/server/support/locations';
+import { postLocation } from '@/test/server/support/locations';
 import { NANNY_WISHES } from '@/test/server/support/order-actions';
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
+import { createNanny } from '@/test/server/support/staff';
 import type { TestServer } from '@/test/server/support/test-server';
 import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 
@@ -64,9 +65,7 @@ export async function seedNightShift(server: TestServer) {
   for (const { lat, lng, ...options } of DRIVERS)
     drivers.push({ ...(await createDriver(server, options)), position: { lat, lng } });
   await createDriver(server, { name: 'Павел Морозов', plate: 'В264АЕ190', isOnShift: false });
-  const nanny = await dispatcher.api.request('POST /dispatch/nannies', {
-    body: { name: 'Елизавета Александровна Тихомирова', phone: '+79165550101' },
-  });
+  const nanny = await createNanny(dispatcher, 'Елизавета Александровна Тихомирова');
   await passenger.api.request('POST /places', { body: { ...SUBURB, label: 'Дом' } });
   await passenger.api.request('POST /places', { body: { ...PLACES.moscowCity, label: 'Офис' } });
 
@@ -113,7 +112,7 @@ export async function seedNightShift(server: TestServer) {
   server.clock.reset();
   for (const driver of drivers) {
     const tripId = driver === airportRide.driver ? airportRide.tripId : null;
-    await driver.api.request('POST /driver/location', { body: buildLocationReport(tripId, driver.position) });
+    await postLocation(driver, tripId, driver.position);
   }
   return { dispatcher, passenger, nanny, orders, finishedRide, airportRide, nannyRide };
 }

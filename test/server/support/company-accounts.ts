@@ -2,6 +2,14 @@ import type { Company, NewCompany } from '@/domain/contracts/companies';
 import type { TestServer } from './test-server';
 import { createDispatcher, createPassenger, type TestUser } from './users';
 
+export function createCompany({ api }: TestUser, overrides: Partial<NewCompany> = {}) {
+  return api.request('POST /dispatch/companies', { body: { name: 'ООО «Северный мост»', ...overrides } });
+}
+
+export function deactivateCompany({ api }: TestUser, id: string) {
+  return api.request('PATCH /dispatch/companies/:id', { params: { id }, body: { active: false } });
+}
+
 export function linkCompany(passenger: TestUser, companyCode: string) {
   return passenger.api.request('POST /payment-methods', { body: { kind: 'corporate', companyCode } });
 }
@@ -15,8 +23,6 @@ export async function createEmployee(server: TestServer, company: Company, name?
 /** A company with one employee, and the dispatcher who created it. */
 export async function createCompanyAccount(server: TestServer, overrides: Partial<NewCompany> = {}) {
   const dispatcher = await createDispatcher(server);
-  const company = await dispatcher.api.request('POST /dispatch/companies', {
-    body: { name: 'ООО «Северный мост»', ...overrides },
-  });
+  const company = await createCompany(dispatcher, overrides);
   return { dispatcher, company, employee: await createEmployee(server, company) };
 }

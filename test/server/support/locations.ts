@@ -1,5 +1,6 @@
 import type { LocationReport } from '@/domain/contracts/positions';
 import type { Coordinates } from '@/domain/geometry';
+import type { TestUser } from './users';
 
 const PHONE_CLOCK_START_MS = Date.parse('2020-01-15T10:00:00+03:00');
 
@@ -10,4 +11,8 @@ export function buildLocationReport(
   seconds = 0,
 ): LocationReport {
   return { tripId, lat, lng, recordedAt: new Date(PHONE_CLOCK_START_MS + seconds * 1000).toISOString() };
+}
+
+export function postLocation({ api }: TestUser, tripId: string | null, point: Coordinates, seconds = 0) {
+  return api.request('POST /driver/location', { body: buildLocationReport(tripId, point, seconds) });
 }

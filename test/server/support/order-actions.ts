@@ -1,5 +1,3 @@
-import { createPassenger } from './users';
-
 export const CHILD_SEAT = { code: 'child_seat', seatCategory: '1', quantity: 1 };
 export const NANNY_WISHES = [
   CHILD_SEAT,
@@ -12,6 +10,9 @@ export const NANNY_WISHES = [
 ];
 
 export const getOrder = (user, id) => user.api.request('GET /orders/:id', { params: { id } });
+
+export const listOrders = async (passenger, scope?) =>
+  (await passenger.api.request('GET /orders', { query: { scope } })).items;
 
 export const getDispatchOrder = (dispatcher, id) =>
   dispatcher.api.request('GET /dispatch/orders/:id', { params: { id } });
@@ -31,6 +32,12 @@ export const assignDriver = (dispatcher, id, driver, options = {}) =>
 export const setTripState = (driver, id, state, options = {}) =>
   driver.api.request('POST /trips/:id/state', { params: { id }, body: { state, ...options } });
 
+export const reportHandover = (driver, id, body) =>
+  driver.api.request('POST /trips/:id/handover', { params: { id }, body });
+
+export const cancelOrder = (passenger, id) =>
+  passenger.api.request('POST /orders/:id/cancel', { params: { id } });
+
 export const cancelTrip = (passenger, id) =>
   passenger.api.request('POST /trips/:id/cancel', { params: { id } });
 
@@ -38,12 +45,4 @@ export const cancelTrip = (passenger, id) =>
 export async function collectOutcomes(requests) {
   const results = await Promise.allSettled(requests);
   return results.map((result) => (result.status === 'fulfilled' ? 'ok' : result.reason.code)).sort();
-}
-
-export async function createEmployee(server, company) {
-  const passenger = await createPassenger(server);
-  const method = await passenger.api.request('POST /payment-methods', {
-    body: { kind: 'corporate', companyCode: company.code },
-  });
-  return { ...passenger, corporateMethodId: method.id };
 }
