@@ -2,7 +2,8 @@ import { CHILD_SEAT, getDispatchOrder, NANNY_WISHES, putWishes } from '@/test/se
 import { createOrder, createRide } from '@/test/server/support/orders';
 import { createNanny } from '@/test/server/support/staff';
 import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
-import { getButton, getOrderPanel, getOrderPath, getQueueRow } from './support/console';
+import { getOrderPanel, getOrderPath, getQueueRow } from './support/console';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test.use({ serverOptions: {} });

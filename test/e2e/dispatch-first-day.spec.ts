@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { chooseAddress } from './support/address-search';
-import { getButton, getOrderPanel } from './support/console';
+import { getOrderPanel } from './support/console';
+import { getButton, pressDriverAction } from './support/controls';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 import { getSubmitButton } from './support/order-builder';
 import { signIn } from './support/sign-in';
@@ -70,7 +71,7 @@ test('a first dispatcher sets up an empty fleet and sees a phone order through',
     await signIn(driverPage, server, PHONES.driver);
     await driverPage.getByTestId('driver-trip').click();
     for (const label of ['En route', 'Arrived', 'On trip', 'Done']) {
-      await driverPage.getByTestId('next-action').filter({ hasText: label }).click();
+      await pressDriverAction(driverPage, label);
       await expect(getOrderPanel(page).getByText(label, { exact: true })).toBeVisible();
     }
   });

@@ -4,7 +4,8 @@ import { createOrder, createRide } from '@/test/server/support/orders';
 import { PLACES } from '@/test/server/support/places';
 import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { chooseAddress, importHouses } from './support/address-search';
-import { getButton, getOrderPanel, getOrderPath, getQueueRow, pressByKeyboard } from './support/console';
+import { getOrderPanel, getOrderPath, getQueueRow } from './support/console';
+import { getButton, pressByKeyboard } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getSubmitButton } from './support/order-builder';
 

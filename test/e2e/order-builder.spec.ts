@@ -4,6 +4,7 @@ import { createCompanyAccount, deactivateCompany } from '@/test/server/support/c
 import { listOrders } from '@/test/server/support/order-actions';
 import { PLACES } from '@/test/server/support/places';
 import { createDispatcher, createPassenger } from '@/test/server/support/users';
+import { getOrderPath } from './support/console';
 import {
   expect,
   getSubmitButton,
@@ -173,7 +174,7 @@ test.describe('with its own clock and tariffs', () => {
     const order = await submitOrder(page, passenger);
     expect(order.scheduledAt).toBe(`${nextYear}-01-14T22:30:00.000Z`);
     await expect(page.getByText('15 January at 01:30 MSK')).toBeVisible();
-    const consolePage = await openApp(await createDispatcher(server), `/dispatch?order=${order.id}`);
+    const consolePage = await openApp(await createDispatcher(server), getOrderPath(order));
     await expect(consolePage.getByText(/15 Jan.*, 01:30/).first()).toBeVisible();
   });
 

@@ -4,6 +4,7 @@ import { advanceTrip, createOrder, createRide } from '@/test/server/support/orde
 import { PLACES } from '@/test/server/support/places';
 import { createPassenger } from '@/test/server/support/users';
 import { expect, test } from './support/fixtures';
+import { readRoubles } from './support/order-builder';
 import { advanceServerClock } from './support/server-clock';
 
 async function createApproachingRide(server) {
@@ -11,8 +12,6 @@ async function createApproachingRide(server) {
   await postLocation(ride.driver, ride.tripId, PLACES.arbat);
   return ride;
 }
-
-const readAmount = async (locator) => Number((await locator.innerText()).replace(/\D/g, ''));
 
 /** Counts the map's pixels that have exactly `hexColor`, because a WebGL canvas has no elements to query. */
 async function countMapPixels(page, hexColor: string): Promise<number> {
@@ -51,7 +50,7 @@ test('acceptance 7: an added child seat raises the estimate and reaches the driv
   await page.getByLabel('Seat category').selectOption('1');
   await page.getByRole('button', { name: /^Save/ }).click();
 
-  await expect.poll(() => readAmount(page.getByTestId('receipt-total'))).toBe(order.estimate + 300);
+  await expect.poll(() => readRoubles(page.getByTestId('receipt-total'))).toBe(order.estimate + 300);
   await expect(driverPage.getByText(/Child seat/).first()).toBeVisible();
 });
 
@@ -104,7 +103,7 @@ test('cancelling one of three cars lowers the total', async ({ openApp, server }
   await page.getByRole('button', { name: 'Cancel this car' }).click();
   await page.getByRole('button', { name: 'Yes, cancel' }).click();
 
-  await expect.poll(() => readAmount(page.getByTestId('order-total'))).toBe(2 * order.estimate);
+  await expect.poll(() => readRoubles(page.getByTestId('order-total'))).toBe(2 * order.estimate);
 });
 
 test('the shared link shows the car, without the price, to someone who is signed out', async ({

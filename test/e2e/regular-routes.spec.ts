@@ -4,11 +4,10 @@ import { activateRoute, requestRoute } from '@/test/server/support/regular-route
 import { createNanny } from '@/test/server/support/staff';
 import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
 import { chooseAddress } from './support/address-search';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test.use({ serverOptions: { startTime: TEST_START_TIME } });
-
-const pressButton = (scope, name) => scope.getByRole('button', { name }).click();
 
 async function requestSchoolRun(page) {
   await chooseAddress(page, 'origin', 'Белорусский вокзал');

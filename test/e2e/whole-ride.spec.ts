@@ -1,6 +1,7 @@
 import { PLACES } from '@/test/server/support/places';
 import { createDispatcher, createDriver, generatePhone } from '@/test/server/support/users';
 import { chooseAddress, importHouses } from './support/address-search';
+import { pressDriverAction } from './support/controls';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 import { getSubmitButton, readRoubles } from './support/order-builder';
 import { signIn } from './support/sign-in';
@@ -19,8 +20,6 @@ test('one whole ride: a passenger orders, a dispatcher assigns and a driver driv
   const dispatcherPage = await openApp(null, '/', { viewport: VIEWPORTS[1440] });
   const driverPage = await openApp(null, '/', { position: PLACES.tverskaya });
   const orderStatus = passengerPage.getByTestId('order-status');
-  const pressDriverAction = (label: string) =>
-    driverPage.getByTestId('next-action').filter({ hasText: label }).click();
 
   await test.step('all three sign in by SMS', async () => {
     await signIn(dispatcherPage, server, dispatcher.phone);
@@ -51,14 +50,14 @@ test('one whole ride: a passenger orders, a dispatcher assigns and a driver driv
 
   await test.step('the driver drives while the passenger watches', async () => {
     await driverPage.getByTestId('driver-trip').click();
-    await pressDriverAction('En route');
+    await pressDriverAction(driverPage, 'En route');
     await expect(orderStatus).toHaveText('Driver on the way');
     await expect(passengerPage.getByText(/At the pickup around/)).toBeVisible();
-    await pressDriverAction('Arrived');
+    await pressDriverAction(driverPage, 'Arrived');
     await expect(passengerPage.getByTestId('waiting-meter')).toBeVisible();
-    await pressDriverAction('On trip');
+    await pressDriverAction(driverPage, 'On trip');
     await expect(orderStatus).toHaveText('On the trip');
-    await pressDriverAction('Done');
+    await pressDriverAction(driverPage, 'Done');
     // The browser's position is still the pickup, so the app asks before finishing.
     await driverPage.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
   });

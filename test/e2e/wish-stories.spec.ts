@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createDispatcher, createDriver, createPassenger } from '@/test/server/support/users';
+import { getOrderPath } from './support/console';
+import { pressButton, pressDriverAction } from './support/controls';
 import { expect, getSubmitButton, readRoubles, submitOrder, test } from './support/order-builder';
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 async function assignDriver(consolePage: Page, driverName: string) {
   await pressButton(consolePage, 'Assign a driver');
@@ -16,7 +16,7 @@ async function confirmChecklist(driverPage: Page, itemNames: string[]) {
 
 async function completeTrip(driverPage: Page) {
   for (const label of ['En route', 'Arrived', 'On trip', 'Done']) {
-    await driverPage.getByTestId('next-action').filter({ hasText: label }).click();
+    await pressDriverAction(driverPage, label);
   }
 }
 
@@ -39,10 +39,7 @@ test('a dog and five bags ride to the airport', async ({ openApp, openBuilder, s
   await expect.poll(() => readRoubles(getSubmitButton(page))).toBe(expectedFare);
   const order = await submitOrder(page, passenger);
 
-  await assignDriver(
-    await openApp(await createDispatcher(server), `/dispatch?order=${order.id}`),
-    driver.name,
-  );
+  await assignDriver(await openApp(await createDispatcher(server), getOrderPath(order)), driver.name);
   const driverPage = await openApp(driver, `/driver/trips/${order.trips[0]!.id}`);
   await expect(driverPage.getByText('Dog · 10–25 kg')).toBeVisible();
   await expect(driverPage.getByText('5 bags')).toBeVisible();
@@ -81,7 +78,7 @@ test('a relative books a ride for an elderly parent with a wheelchair', async ({
   const order = await submitOrder(page, relative);
   await expect(page.getByTestId('order-status')).toHaveText('Awaiting approval');
 
-  const consolePage = await openApp(await createDispatcher(server), `/dispatch?order=${order.id}`);
+  const consolePage = await openApp(await createDispatcher(server), getOrderPath(order));
   await consolePage.getByRole('button', { name: 'Approve', exact: true }).click();
   await consolePage.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
   await assignDriver(consolePage, driver.name);

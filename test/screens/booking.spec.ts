@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '@/test/e2e/support/controls';
 import { expect, getSubmitButton, test } from '@/test/e2e/support/order-builder';
 import { TARIFF } from '@/test/fakes/fixtures';
 import { buildPlace } from '@/test/fakes/order-draft';
@@ -14,7 +15,6 @@ const LONG_PLACE = buildPlace({
   address: 'Тверская область, Тверь, набережная Афанасия Никитина, 144 корпус 4',
 });
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 const toggleWish = (page: Page, name: string) => page.getByRole('checkbox', { name }).click();
 
 test('builder and class sheet', async ({ openBuilder, server, t }) => {

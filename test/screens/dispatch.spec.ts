@@ -1,4 +1,5 @@
-import { getButton, getOrderPath } from '@/test/e2e/support/console';
+import { getOrderPath } from '@/test/e2e/support/console';
+import { getButton } from '@/test/e2e/support/controls';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { approveOrder, reportHandover } from '@/test/server/support/order-actions';
 import { advanceTrip } from '@/test/server/support/orders';

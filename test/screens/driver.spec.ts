@@ -65,7 +65,7 @@ test('driver trip with children', async ({ openApp, server, t }) => {
   });
   const page = await openApp(driver, `/driver/trips/${tripId}`, { position: { lat: 55.7595, lng: 37.6105 } });
   const nextAction = page.getByTestId('next-action');
-  const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
+  const pressTopmostButton = (name: string) => page.getByRole('button', { name }).last().click();
   await page.getByRole('checkbox').first().click();
   await nextAction.click();
   await captureScreen(page, 'driver-assigned');
@@ -82,30 +82,30 @@ test('driver trip with children', async ({ openApp, server, t }) => {
   await expect(page.getByText(t('driver.wishes.changed'))).toBeVisible();
   await captureScreen(page, 'driver-wishes-changed');
 
-  await pressButton(t('driver.acknowledge'));
+  await pressTopmostButton(t('driver.acknowledge'));
   await nextAction.click();
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'driver-arrived');
 
-  await pressButton(t('driver.showSign'));
+  await pressTopmostButton(t('driver.showSign'));
   await captureScreen(page, 'driver-sign');
-  await pressButton(t('kit.close'));
+  await pressTopmostButton(t('kit.close'));
 
   await nextAction.click();
-  await pressButton(t('driver.handover.action'));
+  await pressTopmostButton(t('driver.handover.action'));
   await captureScreen(page, 'driver-handover');
 
-  await pressButton(t('driver.handover.nobodyCame'));
+  await pressTopmostButton(t('driver.handover.nobodyCame'));
   await captureScreen(page, 'driver-nobody-came');
 
   await page.context().setOffline(true);
-  await pressButton(t('driver.handover.action'));
+  await pressTopmostButton(t('driver.handover.action'));
   await page.getByRole('radio').click();
-  await pressButton(t('driver.handover.confirm'));
+  await pressTopmostButton(t('driver.handover.confirm'));
   await nextAction.click();
   await captureScreen(page, 'driver-finish-early');
 
-  await pressButton(t('driver.passenger.done'));
+  await pressTopmostButton(t('driver.passenger.done'));
   await expect(page.getByTestId('offline-banner')).toBeVisible();
   await captureScreen(page, 'driver-done-offline');
 });

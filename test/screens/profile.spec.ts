@@ -1,3 +1,4 @@
+import { pressButton } from '@/test/e2e/support/controls';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createCompanyAccount, linkCompany } from '@/test/server/support/company-accounts';
 import { advanceTrip, createRide } from '@/test/server/support/orders';
@@ -11,12 +12,12 @@ const LONG_NAME = 'Александра Константинопольская-�
 test('profile, favorites and payment methods', async ({ openApp, server, t }) => {
   const passenger = await createPassenger(server, { name: LONG_NAME });
   const page = await openApp(passenger, '/favorites');
-  const pressButton = (name: string) => page.getByRole('button', { name }).click();
+
   await expect(page.getByText(t('profile.favorites.none'))).toBeVisible();
   await captureScreen(page, 'favorites-empty');
 
   await page.goto('/payment-methods');
-  await pressButton(t('profile.payment.linkCompany'));
+  await pressButton(page, t('profile.payment.linkCompany'));
   await page.getByLabel(t('profile.payment.companyCode')).fill('AAAA 3333');
   await page.keyboard.press('Enter');
   await expect(page.getByText(t('errors.fields.company_code_unknown'))).toBeVisible();

@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Language } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geometry';
 import { buildStoredEntries } from '@/test/fakes/storage';
 import { createTranslator } from '@/test/fakes/translations';
+import { findEphemeralPort } from '@/test/server/support/ports';
 import { startTestServer, type TestServer, type TestServerOptions } from '@/test/server/support/test-server';
 import type { TestUser } from '@/test/server/support/users';
 import { recordPageProblems, takePageProblems } from './page-problems';
@@ -39,17 +38,9 @@ interface TestFixtures {
   ): Promise<Page>;
 }
 
-async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 async function withServer(options: TestServerOptions, callback: (server: TestServer) => Promise<void>) {
   // Tracking links are built from PUBLIC_URL, so the port must be known before the server starts.
-  const port = await findFreePort();
+  const port = await findEphemeralPort();
   const settings = { PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}`, ...options.settings };
   const server = await startTestServer({ ...options, settings });
   await callback(server).finally(server.stop);

@@ -69,7 +69,8 @@ export async function seedNightShift(server: TestServer) {
   await passenger.api.request('POST /places', { body: { ...SUBURB, label: 'Дом' } });
   await passenger.api.request('POST /places', { body: { ...PLACES.moscowCity, label: 'Офис' } });
 
-  const orderFor = async (name, overrides) => createOrder(await createPassenger(server, { name }), overrides);
+  const createOrderForPassenger = async (name, overrides) =>
+    createOrder(await createPassenger(server, { name }), overrides);
   const tomorrow = server.clock.getInstantAfter({ days: 1 });
   const finishedRide = await createRide(server, { dispatcher, driver: drivers[6], state: 'done' });
   const airportRide = await createRide(server, {
@@ -90,18 +91,18 @@ export async function seedNightShift(server: TestServer) {
     order: { class: 'minivan', originPlace: SUBURB, destPlace: PLACES.arbat, wishes: NANNY_WISHES },
   });
   const orders = {
-    waiting: await orderFor('Виктор Крылов', {
+    waiting: await createOrderForPassenger('Виктор Крылов', {
       originPlace: PLACES.arbat,
       destPlace: SUBURB,
       wishes: [{ code: 'pet' }, { code: 'child_seat', seatCategory: '1' }],
     }),
-    longDistance: await orderFor('Наталья Фомина', {
+    longDistance: await createOrderForPassenger('Наталья Фомина', {
       destPlace: PLACES.tver,
       scheduledAt: tomorrow,
       wishes: [{ code: 'elderly_help', hasWheelchair: true }],
       rider: { name: 'Валентина Петровна', phone: '+79165550102' },
     }),
-    event: await orderFor('Мария Кузнецова', {
+    event: await createOrderForPassenger('Мария Кузнецова', {
       originPlace: PLACES.moscowCity,
       destPlace: SUBURB,
       carCount: 12,
