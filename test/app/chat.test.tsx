@@ -55,7 +55,7 @@ function acceptMessages(realtime: InProcessRealtime, messages: Message[]) {
 }
 
 /** gifted-chat draws its messages only after a layout event. */
-async function layOutThread() {
+async function emitThreadLayout() {
   fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 600 } },
   });
@@ -80,7 +80,7 @@ test('pending messages survive a restart and are sent in order', async () => {
   await sendText('B');
 
   const { realtime } = await restart();
-  await layOutThread();
+  await emitThreadLayout();
   expect(screen.getAllByText('Pending')).toHaveLength(2);
 
   acceptMessages(realtime, messages);
@@ -94,7 +94,7 @@ test('a quick reply is sent, then shown as read', async () => {
   const { realtime } = await renderChat(messages);
   acceptMessages(realtime, messages);
   fireEvent.press(await screen.findByText('Coming out'));
-  await layOutThread();
+  await emitThreadLayout();
   await advanceTime(1000);
   expect(screen.getByText('Sent')).toBeTruthy();
 
@@ -116,7 +116,7 @@ test.each([
   const { realtime } = await renderChat();
   realtime.handlers['message:send'] = async () => ({ ok: false, error: { code, message: code } });
   await sendText('Gate 3');
-  await layOutThread();
+  await emitThreadLayout();
   expect(screen.getByText(expectedStatus)).toBeTruthy();
 });
 
@@ -129,7 +129,7 @@ test('text over the limit stays in the field with an error', async () => {
 
 test('opening a thread marks its messages as read', async () => {
   const { api } = await renderChat([DRIVER_MESSAGE]);
-  await layOutThread();
+  await emitThreadLayout();
   expect(screen.getByText('Which gate?')).toBeTruthy();
   expect(api.listRequests('POST /trips/:id/messages/read')).toMatchObject([{ body: { sequence: 1 } }]);
 });

@@ -1,8 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { FakeRoutes } from '@/test/fakes/api';
 import { IDS } from '@/test/fakes/fixtures';
-import { renderApp } from './support/render-app';
+import { renderConsole } from './support/console';
 
 const RECORD = { id: '00000000-0000-4000-8000-000000000010', createdAt: '2026-01-10T09:00:00.000Z' };
 const AUTHOR = { profileId: IDS.passenger, passengerName: 'Анна Смирнова', passengerPhone: '+79161234567' };
@@ -15,8 +14,6 @@ const COMPANY = {
   monthSpend: 950,
   memberCount: 1,
 };
-
-const renderConsole = (path: string, routes: FakeRoutes) => renderApp(path, { role: 'dispatcher', routes });
 
 test('a statement counts booked rides against the limit', async () => {
   await renderConsole('/dispatch/companies', {

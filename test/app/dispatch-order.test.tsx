@@ -2,7 +2,12 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildWish } from '@/test/fakes/fixtures';
 import { createTranslator } from '@/test/fakes/translations';
-import { buildCandidate, buildDispatchOrder, buildDispatchTrip, renderOrder } from './support/console';
+import {
+  buildCandidate,
+  buildDispatchOrder,
+  buildDispatchTrip,
+  renderDispatchOrder,
+} from './support/console';
 
 function buildEventOrder(carCount, overrides = {}) {
   const trips = Array.from({ length: carCount }, (_, index) =>
@@ -25,7 +30,7 @@ test.each([
   ['en', 2, '2 cars will be cancelled.'],
   ['en', 5, '5 cars will be cancelled.'],
 ])('the cancel dialog in %s for %i cars reads "%s"', async (language, carCount, expectedText) => {
-  await renderOrder(buildEventOrder(carCount), {}, language);
+  await renderDispatchOrder(buildEventOrder(carCount), {}, language);
   fireEvent.press(await screen.findByText(createTranslator(language)('dispatch.cancel.order.confirm')));
   expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
 });
@@ -38,7 +43,7 @@ test.each([
   ['en', 2, 'Total for 2 cars'],
   ['en', 5, 'Total for 5 cars'],
 ])('the approval dialog in %s for %i cars reads "%s"', async (language, carCount, expectedText) => {
-  await renderOrder(buildEventOrder(carCount, AWAITING_APPROVAL), {}, language);
+  await renderDispatchOrder(buildEventOrder(carCount, AWAITING_APPROVAL), {}, language);
   fireEvent.press(await screen.findByText(createTranslator(language)('dispatch.approve.action')));
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -49,7 +54,7 @@ test.each([
   ['en', 2, 'Fill 2 cars?'],
   ['en', 5, 'Fill 5 cars?'],
 ])('the fill dialog in %s for %i cars reads "%s"', async (language, carCount, expectedText) => {
-  await renderOrder(buildEventOrder(carCount), {}, language);
+  await renderDispatchOrder(buildEventOrder(carCount), {}, language);
   fireEvent.press(await screen.findByText(createTranslator(language)('dispatch.fill.action')));
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -59,14 +64,14 @@ test('an alert names the car and says what to do next', async () => {
     buildDispatchTrip(),
     buildDispatchTrip({ id: 'trip-2', carNumber: 2, alerts: ['not_set_off'] }),
   ];
-  await renderOrder(buildDispatchOrder({ trips, alerts: ['not_set_off'] }));
+  await renderDispatchOrder(buildDispatchOrder({ trips, alerts: ['not_set_off'] }));
 
   expect(await screen.findByText('Driver has not set off · Car 2')).toBeOnTheScreen();
   expect(screen.getByText('Call the driver or replace them.')).toBeOnTheScreen();
 });
 
 test('a waiting order that is not approved asks for approval, not for a driver', async () => {
-  await renderOrder(buildDispatchOrder({ ...AWAITING_APPROVAL, alerts: ['waiting_for_driver'] }));
+  await renderDispatchOrder(buildDispatchOrder({ ...AWAITING_APPROVAL, alerts: ['waiting_for_driver'] }));
 
   expect(await screen.findByText('Needs approval')).toBeOnTheScreen();
   expect(screen.queryByText(/Assign a driver/)).toBeNull();
@@ -75,7 +80,7 @@ test('a waiting order that is not approved asks for approval, not for a driver',
 test('only the ticked wishes are overridden', async () => {
   const wishes = [buildWish({ code: 'pet' }), buildWish({ code: 'luggage', quantity: 5 })];
   const order = buildDispatchOrder({ wishes });
-  const { api } = await renderOrder(order, {
+  const { api } = await renderDispatchOrder(order, {
     'GET /dispatch/trips/:id/drivers': [buildCandidate({ unmetWishIds: wishes.map((wish) => wish.id) })],
     'POST /dispatch/trips/:id/assign': order,
   });
@@ -98,7 +103,7 @@ test('a driver with an overlapping booking cannot be chosen, and the clash is na
     start: '2027-01-15T07:00:00Z',
     end: '2027-01-15T08:10:00Z',
   };
-  await renderOrder(buildDispatchOrder(), {
+  await renderDispatchOrder(buildDispatchOrder(), {
     'GET /dispatch/trips/:id/drivers': [buildCandidate({ conflict })],
   });
 
@@ -111,7 +116,7 @@ test('a driver with an overlapping booking cannot be chosen, and the clash is na
 test('a discount is sent as a negative amount', async () => {
   const trips = [buildDispatchTrip({ state: 'done', fare: 2865, receipt: [{ kind: 'ride', amount: 2865 }] })];
   const order = buildDispatchOrder({ state: 'completed', trips });
-  const { api } = await renderOrder(order, { 'POST /dispatch/trips/:id/fare-corrections': order });
+  const { api } = await renderDispatchOrder(order, { 'POST /dispatch/trips/:id/fare-corrections': order });
 
   fireEvent.press(await screen.findByText('Correct the fare'));
   fireEvent.press(screen.getByText('Discount'));
@@ -130,7 +135,7 @@ test('a handover is recorded to the adult named in the wish', async () => {
     wishes: [buildWish({ code: 'nanny', guardianName: 'Ирина' })],
     trips: [buildDispatchTrip({ state: 'on_trip' })],
   });
-  const { api } = await renderOrder(order, { 'POST /dispatch/trips/:id/handover': order });
+  const { api } = await renderDispatchOrder(order, { 'POST /dispatch/trips/:id/handover': order });
 
   fireEvent.press(await screen.findByText('Record the handover'));
   fireEvent.press(screen.getByText('Record'));
@@ -143,7 +148,7 @@ test('a handover is recorded to the adult named in the wish', async () => {
 });
 
 test('a failed cancellation is shown and keeps the comment', async () => {
-  const { api } = await renderOrder(buildDispatchOrder());
+  const { api } = await renderDispatchOrder(buildDispatchOrder());
   api.refuse('POST /dispatch/orders/:id/cancel', 'internal_error');
 
   fireEvent.press(await screen.findByText('Cancel order'));
@@ -157,7 +162,7 @@ test('a failed cancellation is shown and keeps the comment', async () => {
 test('a car that is away from any address is described by its vicinity', async () => {
   const position = { driverLat: 55.88, driverLng: 37.45, positionAt: new Date().toISOString() };
   const order = buildDispatchOrder({ trips: [buildDispatchTrip({ state: 'en_route', ...position })] });
-  await renderOrder(order, {
+  await renderDispatchOrder(order, {
     'GET /places/nearest': {
       ...order.originPlace,
       kind: 'pin',

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDriver, buildProfile, CASH_METHOD } from '@/test/fakes/fixtures';
-import { buildDispatchOrder, buildQueuePage, renderConsole, renderOrder } from './support/console';
+import { buildDispatchOrder, buildQueuePage, renderConsole, renderDispatchOrder } from './support/console';
 import { advanceTime } from './support/render-app';
 
 const CARD_METHOD = { ...CASH_METHOD, id: 'card', kind: 'card', cardLast4: '4242', isDefault: false };
@@ -80,7 +80,7 @@ test('a staff member’s number is refused with the cause', async () => {
 
 test('the payment is changed to another of the passenger’s methods', async () => {
   const order = buildDispatchOrder();
-  const { api } = await renderOrder(order, {
+  const { api } = await renderDispatchOrder(order, {
     'POST /dispatch/callers/lookup': { caller: CALLER },
     'PUT /orders/:id/payment': order,
   });
@@ -94,7 +94,7 @@ test('the payment is changed to another of the passenger’s methods', async () 
 
 test('a wish is added for the passenger', async () => {
   const order = buildDispatchOrder();
-  const { api } = await renderOrder(order, {
+  const { api } = await renderDispatchOrder(order, {
     'POST /dispatch/callers/lookup': { caller: CALLER },
     'PUT /orders/:id/wishes': order,
   });

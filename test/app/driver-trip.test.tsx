@@ -51,7 +51,10 @@ test('En route waits for the checklist', async () => {
   await pressNextAction();
   expect(screen.getByText('Tick every item before you set off')).toBeOnTheScreen();
   expect(api.listRequests('POST /trips/:id/state')).toEqual([]);
+});
 
+test('a completed checklist is sent and allows En route', async () => {
+  const { api } = await renderDriverTrip(buildDriverTrip({}, { wishes: [seatWish, nannyWish] }));
   for (const checkbox of screen.getAllByRole('checkbox')) fireEvent.press(checkbox);
   await pressNextAction();
 

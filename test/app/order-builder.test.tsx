@@ -50,12 +50,17 @@ async function pressSubmit() {
 
 const pressText = (text: string) => fireEvent.press(screen.getByText(text));
 
-test('an order carries the price that was shown and opens its status', async () => {
-  const { api, getPathname } = await renderBuilder({ wishes: [{ code: 'luggage', quantity: 2 }] });
+test('an order carries the price that was shown', async () => {
+  const { api } = await renderBuilder({ wishes: [{ code: 'luggage', quantity: 2 }] });
   expect(screen.getByTestId('submit-order')).toHaveTextContent(/3 065 ₽/);
   await pressSubmit();
 
   expect(api.listRequests('POST /orders')[0]?.body).toMatchObject({ acceptedEstimate: 3065 });
+});
+
+test('a placed order opens its status', async () => {
+  const { getPathname } = await renderBuilder();
+  await pressSubmit();
   expect(getPathname()).toBe(`/orders/${IDS.order}`);
 });
 

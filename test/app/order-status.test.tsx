@@ -45,7 +45,7 @@ test('the marker turns gray after 60 s with no new event', async () => {
   expect(screen.getByText('updating')).toBeOnTheScreen();
 });
 
-test('the marker glides to a new position', async () => {
+test('the marker is animated to a new position', async () => {
   const { realtime } = await renderOrder({ state: 'en_route', ...buildPosition({ lat: 55.75, lng: 37.6 }) });
   const getLatitude = () => screen.getByTestId('car-marker-default').props.coordinate.latitude;
   await advanceTime(4000);

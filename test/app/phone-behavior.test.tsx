@@ -2,11 +2,9 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ActivityIndicator, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { createFakeApi } from '@/test/fakes/api';
-import { buildOrder, buildTrip, IDS } from '@/test/fakes/fixtures';
-import { buildDispatchOrder, buildDispatchTrip, renderOrder } from './support/console';
+import { buildOrder, buildTrip, DELETION_PREVIEW, IDS } from '@/test/fakes/fixtures';
+import { buildDispatchOrder, buildDispatchTrip, renderDispatchOrder } from './support/console';
 import { renderApp } from './support/render-app';
-
-const DELETION_PREVIEW = { activeOrderId: null, openOrderCount: 0, openRouteCount: 0, openRentalCount: 0 };
 
 afterEach(() => void jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
 
@@ -29,7 +27,7 @@ test('the map gets its padding only once it is ready', async () => {
 });
 
 test('the console opens a chat over the order', async () => {
-  await renderOrder(buildDispatchOrder({ trips: [buildDispatchTrip()] }), {
+  await renderDispatchOrder(buildDispatchOrder({ trips: [buildDispatchTrip()] }), {
     'GET /trips/:id/chat': { tripState: 'assigned', isOpen: true },
     'GET /trips/:id/messages': { items: [], next: null },
   });

@@ -1,10 +1,9 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildOrder, buildTrip, IDS } from '@/test/fakes/fixtures';
+import { buildOrder, buildTrip, DELETION_PREVIEW, IDS } from '@/test/fakes/fixtures';
 import { renderApp } from './support/render-app';
 
 const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
-const DELETION_PREVIEW = { activeOrderId: null, openOrderCount: 0, openRouteCount: 0, openRentalCount: 0 };
 
 test('a saved name appears on the profile', async () => {
   await renderApp('/profile');

@@ -2,19 +2,25 @@ import { readdirSync } from 'node:fs';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import type { Profile } from '@/domain/contracts/profile';
-import { buildDriverTrip, buildOrder, buildProfile, IDS } from '@/test/fakes/fixtures';
+import {
+  buildDriverTrip,
+  buildOrder,
+  buildProfile,
+  DELETION_PREVIEW,
+  EMPTY_PAGE,
+  IDS,
+} from '@/test/fakes/fixtures';
 import { buildStoredEntries } from '@/test/fakes/storage';
 import { EMPTY_FLEET_ROUTES } from './support/console';
 import { REGULAR_ROUTE } from './support/regular-route';
 import { renderApp } from './support/render-app';
 
-const EMPTY_PAGE = { items: [], next: null, counts: {} };
 const API_ROUTES = {
   ...EMPTY_FLEET_ROUTES,
   'GET /orders/:id': buildOrder(),
   'GET /tracking/:token': buildOrder(),
   'GET /driver/trips': [buildDriverTrip({ seenAt: new Date().toISOString() })],
-  'GET /me/deletion': { activeOrderId: null, openOrderCount: 0, openRouteCount: 0, openRentalCount: 0 },
+  'GET /me/deletion': DELETION_PREVIEW,
   'GET /trips/:id/chat': { orderId: IDS.order, orderNumber: 1042, tripState: 'assigned', isOpen: true },
   'GET /trips/:id/messages': EMPTY_PAGE,
   'GET /notices': EMPTY_PAGE,
@@ -23,8 +29,8 @@ const API_ROUTES = {
   'GET /route-requests/:id': REGULAR_ROUTE,
   'GET /dispatch/companies': EMPTY_PAGE,
   'GET /dispatch/feedback': EMPTY_PAGE,
-  'GET /dispatch/rental-requests': EMPTY_PAGE,
-  'GET /dispatch/route-requests': EMPTY_PAGE,
+  'GET /dispatch/rental-requests': { ...EMPTY_PAGE, counts: {} },
+  'GET /dispatch/route-requests': { ...EMPTY_PAGE, counts: {} },
 };
 
 /** For each file in app/, a text that its screen shows once it has loaded. */

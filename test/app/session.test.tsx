@@ -22,7 +22,7 @@ test.each([
   ['driver', '/', 'My trips'],
   ['driver', '/dispatch/fleet', 'My trips'],
   ['dispatcher', '/profile', 'Unassigned'],
-] as const)('role %s is turned away from %s to its first screen', async (role, path, expectedText) => {
+] as const)('role %s is redirected from %s to its first screen', async (role, path, expectedText) => {
   await renderApp(path, { role });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

@@ -56,6 +56,15 @@ export const CASH_METHOD: PaymentMethod = {
   isDefault: true,
 };
 
+export const EMPTY_PAGE = { items: [], next: null };
+
+export const DELETION_PREVIEW = {
+  activeOrderId: null,
+  openOrderCount: 0,
+  openRouteCount: 0,
+  openRentalCount: 0,
+};
+
 export function buildProfile({ role = 'passenger', ...overrides }: Partial<Profile> = {}): Profile {
   return {
     id: IDS[role],

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { assignDriver } from './support/order-actions';
 import { createRide } from './support/orders';
 import { setUpServer } from './support/set-up-server';
 import { connectSocket } from './support/sockets';
@@ -28,8 +29,7 @@ async function openChat(options?: Parameters<typeof createRide>[1]) {
       }),
     async replaceDriver() {
       const driver = await createDriver(server);
-      const body = { driverId: driver.id, replaces: ride.driver.id };
-      await ride.dispatcher.api.request('POST /dispatch/trips/:id/assign', { params, body });
+      await assignDriver(ride.dispatcher, ride.tripId, driver, { replaces: ride.driver.id });
       return driver;
     },
   };

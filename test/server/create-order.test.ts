@@ -30,10 +30,15 @@ describe('POST /orders', () => {
     });
   });
 
-  test('books the quoted price', async () => {
+  test('quotes the price by the tariff', async () => {
     const passenger = await createPassenger(server);
     const quote = await passenger.api.request('POST /quotes', { body: buildOrderBody(passenger) });
     expect(quote.estimate).toBe(Math.round(550 + 35 * quote.km + 25 * quote.minutes));
+  });
+
+  test('books the quoted price', async () => {
+    const passenger = await createPassenger(server);
+    const quote = await passenger.api.request('POST /quotes', { body: buildOrderBody(passenger) });
     expect((await createOrder(passenger, { acceptedEstimate: quote.estimate })).estimate).toBe(
       quote.estimate,
     );

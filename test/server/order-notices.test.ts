@@ -46,12 +46,12 @@ describe('SMS to the passenger', () => {
 
   test('names a replacement driver', async () => {
     const { dispatcher, passenger, driver, tripId } = await createRide(server);
-    const body = { driverId: (await createDriver(server, { name: 'Олег Зайцев' })).id, replaces: driver.id };
-    await dispatcher.api.request('POST /dispatch/trips/:id/assign', { params: { id: tripId }, body });
+    await assignDriver(dispatcher, tripId, await createDriver(server, { name: 'Олег Зайцев' }), {
+      replaces: driver.id,
+    });
     expect(await deliverSms(server, passenger.phone)).toEqual([
       expect.stringMatching(/Водитель заменён.*Олег Зайцев/),
     ]);
-    expect(await listNoticeKinds(driver)).toEqual(['driver_assigned', 'driver_removed']);
   });
 
   test('announces a substitute for the preferred driver', async () => {
@@ -87,6 +87,12 @@ describe('SMS to the passenger', () => {
     });
     expect(await deliverSms(server, caller.phone)).toEqual([expect.stringContaining(order.trackingUrl!)]);
   });
+});
+
+test('tells a replaced driver', async () => {
+  const { dispatcher, driver, tripId } = await createRide(server);
+  await assignDriver(dispatcher, tripId, await createDriver(server), { replaces: driver.id });
+  expect(await listNoticeKinds(driver)).toEqual(['driver_assigned', 'driver_removed']);
 });
 
 test("tells only the driver of the passenger's own cancellation", async () => {

@@ -2,7 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 import type { Coordinates } from '@/domain/geometry';
 import { estimateRoute } from '@/domain/route-estimate';
 import { buildLocationReport, postLocation } from './support/locations';
-import { getOrder } from './support/order-actions';
+import { assignDriver, getOrder } from './support/order-actions';
 import { advanceTrip, createRide } from './support/orders';
 import { PLACES } from './support/places';
 import { setUpServer } from './support/set-up-server';
@@ -128,10 +128,8 @@ describe('authorization', () => {
   test('refuses a fix from a driver who was replaced', async () => {
     const ride = await startRide();
     await ride.sendFix(arbat, 0);
-    const body = { driverId: (await createDriver(server)).id, replaces: ride.driver.id };
-    await ride.dispatcher.api.request('POST /dispatch/trips/:id/assign', {
-      params: { id: ride.tripId },
-      body,
+    await assignDriver(ride.dispatcher, ride.tripId, await createDriver(server), {
+      replaces: ride.driver.id,
     });
     expect(await ride.sendFix(arbat, 10)).toMatchObject({ error: { code: 'not_found' } });
   });

@@ -116,7 +116,12 @@ describe('the rides job', () => {
     await blockStaffMember(dispatcher, 'drivers', driver);
     const order = await getDispatchOrder(dispatcher, rides[0].order.id);
     expect(order.customReasons).toEqual(['requested_driver']);
+  });
 
+  test('records another driver on a ride as a substitute', async () => {
+    const { rides } = await createActiveRoute();
+    await blockStaffMember(dispatcher, 'drivers', driver);
+    const order = await getDispatchOrder(dispatcher, rides[0].order.id);
     const { events } = await assignDriver(dispatcher, order.trips[0].id, await createDriver(server));
 
     expect(events.at(-1).details.isSubstitute).toBe(true);

@@ -70,7 +70,11 @@ export function renderConsole(path: string, routes: FakeRoutes = {}, language: L
   return renderApp(path, { role: 'dispatcher', language, routes: { ...EMPTY_FLEET_ROUTES, ...routes } });
 }
 
-export function renderOrder(order: DispatchOrder, routes: FakeRoutes = {}, language: Language = 'en') {
+export function renderDispatchOrder(
+  order: DispatchOrder,
+  routes: FakeRoutes = {},
+  language: Language = 'en',
+) {
   return renderConsole(
     `/dispatch?order=${order.id}`,
     { 'GET /dispatch/orders': buildQueuePage([order]), 'GET /dispatch/orders/:id': order, ...routes },

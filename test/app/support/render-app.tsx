@@ -11,10 +11,8 @@ import { useConnectivity } from '@/store/connectivity';
 import { createServerClients } from '@/store/server-clients';
 import { hideToast } from '@/store/toast';
 import { createFakeApi, type FakeApi, type FakeRoutes } from '@/test/fakes/api';
-import { buildDriver, buildProfile, CASH_METHOD, TARIFF } from '@/test/fakes/fixtures';
+import { buildDriver, buildProfile, CASH_METHOD, EMPTY_PAGE, TARIFF } from '@/test/fakes/fixtures';
 import { buildStoredEntries, createMemoryStorage } from '@/test/fakes/storage';
-
-const EMPTY_PAGE = { items: [], next: null };
 
 /** A new account with no data. */
 const DEFAULT_ROUTES: FakeRoutes = {
