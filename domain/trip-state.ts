@@ -1,4 +1,3 @@
-import type { Trip } from './contracts/order';
 import { FINISHED_TRIP_STATES, type DriverTripState, type TripState } from './enums';
 import { getMinutesBetween, toEpochMs, type Instant } from './moscow-time';
 

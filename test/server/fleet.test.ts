@@ -4,7 +4,7 @@ import { buildOrderBody, createRide } from './support/orders';
 import { requestRental } from './support/rentals';
 import { setUpServer } from './support/set-up-server';
 import { blockStaffMember } from './support/staff';
-import { createDispatcher, createDriver, createPassenger, generatePhone } from './support/users';
+import { createDispatcher, createDriver, createPassenger } from './support/users';
 
 const server = setUpServer();
 let dispatcher;
