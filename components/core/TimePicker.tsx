@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { FieldError } from './FieldError';
 import { Select } from './Select';
 import { Column, Row } from './Stack';
