@@ -13,10 +13,10 @@ import { estimateClassFare, filterWishesForClass } from '@/lib/order-request';
 import { ClassSection } from './ClassSection';
 import { DeliverySection } from './DeliverySection';
 import { DetailsSection } from './DetailsSection';
+import { EstimateSection } from './EstimateSection';
 import { OrderSummaryLine } from './OrderSummaryLine';
 import { PaymentPicker } from './PaymentPicker';
 import { PickupTimePicker } from './PickupTimePicker';
-import { PriceSection } from './PriceSection';
 import { RouteSection } from './RouteSection';
 import { SubmitBar } from './SubmitBar';
 import { TransferSection } from './TransferSection';
@@ -128,7 +128,7 @@ export function OrderBuilder({
           </Section>
           <DetailsSection {...sectionProps} />
           {tariff && estimate !== undefined && (
-            <PriceSection
+            <EstimateSection
               estimate={estimate}
               tariff={tariff}
               wishes={wishes}

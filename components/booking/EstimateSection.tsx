@@ -11,9 +11,10 @@ import type { WishRequest } from '@/domain/contracts/wish';
 import { itemizeEstimate } from '@/domain/fare';
 import { multiplyMoney } from '@/domain/money';
 import { getReviewReasons } from '@/domain/order-state';
+import { isInServiceArea } from '@/domain/service-area';
 import { useFormat } from '@/hooks/use-format';
 
-interface PriceSectionProps {
+interface EstimateSectionProps {
   estimate: number;
   tariff: BookedTariff;
   wishes: readonly WishRequest[];
@@ -22,14 +23,14 @@ interface PriceSectionProps {
   isInServiceArea: boolean;
 }
 
-export const PriceSection = memo(function PriceSection({
+export const EstimateSection = memo(function EstimateSection({
   estimate,
   tariff,
   wishes,
   carCount,
   isDelivery,
   isInServiceArea,
-}: PriceSectionProps) {
+}: EstimateSectionProps) {
   const { t } = useTranslation();
   const { formatMoney, formatDuration } = useFormat();
   const reviewReasons = getReviewReasons({ carCount, isInServiceArea, wishes });
