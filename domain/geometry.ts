@@ -6,6 +6,7 @@ export interface Coordinates {
 export const MOSCOW_CENTER: Coordinates = { lat: 55.7558, lng: 37.6173 };
 
 const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_LAT_DEGREE = 111.2;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Great-circle distance by the haversine formula. */

@@ -1,3 +1,4 @@
+import { foldCase } from './fold-case';
 import { extractDigits } from './phone';
 import { normalizePlate } from './plate';
 
@@ -11,10 +12,6 @@ export interface SearchTerms {
   plate: string | null;
   /** Lower case, with е for ё. A name matches if it contains every word. */
   nameWords: string[];
-}
-
-function foldCase(text: string): string {
-  return text.toLowerCase().replace(/ё/g, 'е');
 }
 
 /** Returns null for blank text. */

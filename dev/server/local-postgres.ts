@@ -44,11 +44,11 @@ function describeConnectionFailure(databaseUrl: string, error: unknown): string 
 }
 
 /**
- * Calls `work` with a connection to the `postgres` database of the developer's server, and with the URL
+ * Calls `callback` with a connection to the `postgres` database of the developer's server, and with the URL
  * of the development database: `DATABASE_URL`, or the first local default that accepts a connection.
  */
 export async function withAdminClient<Result>(
-  work: (client: pg.Client, databaseUrl: string) => Promise<Result>,
+  callback: (client: pg.Client, databaseUrl: string) => Promise<Result>,
 ): Promise<Result> {
   let firstFailure: string | undefined;
   for (const databaseUrl of listCandidateUrls()) {
@@ -61,7 +61,7 @@ export async function withAdminClient<Result>(
       void client.end();
       continue;
     }
-    return work(client, databaseUrl).finally(() => client.end());
+    return callback(client, databaseUrl).finally(() => client.end());
   }
   throw new Error(firstFailure);
 }

@@ -1,8 +1,7 @@
-import { getDistanceKm, getLongitudeScale, type Coordinates } from '@/domain/geometry';
+import { getDistanceKm, getLongitudeScale, KM_PER_LAT_DEGREE, type Coordinates } from '@/domain/geometry';
 import { BUNDLED_TOWNS } from './gazetteer';
 import { createSpatialGrid } from './spatial-grid';
 
-const KM_PER_DEGREE = 111.2;
 /** A point this far outside a town's estimated radius still takes its name. */
 const OUTSKIRTS_KM = 3;
 
@@ -21,7 +20,7 @@ export function createTownFinder<Town extends Coordinates & { population?: numbe
   const grid = createSpatialGrid<{ town: Town; radiusKm: number }>();
   for (const town of towns) {
     const radiusKm = estimateRadiusKm(town.population ?? 0);
-    const latSpan = (radiusKm + OUTSKIRTS_KM) / KM_PER_DEGREE;
+    const latSpan = (radiusKm + OUTSKIRTS_KM) / KM_PER_LAT_DEGREE;
     const lngSpan = latSpan / Math.max(0.1, getLongitudeScale(town.lat));
     const corners = [-1, 1].map((sign) => ({
       lat: town.lat + sign * latSpan,

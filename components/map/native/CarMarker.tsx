@@ -11,7 +11,7 @@ import { useCarPose } from './use-car-pose';
 
 interface CarMarkerProps extends CanvasCar {
   isSelected: boolean;
-  /** An unselected car of a whole fleet has no label and does not motion. */
+  /** An unselected car of a whole fleet has no label and is not animated. */
   isDetailed: boolean;
   onSelect?: (carId: string) => void;
 }

@@ -2,6 +2,7 @@ import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
 import regionBorder from '@/domain/data/region-border.json';
 import regionTowns from '@/domain/data/region-towns.json';
 import type { Language } from '@/domain/enums';
+import { foldCase } from '@/domain/fold-case';
 import { getDistanceKm, MOSCOW_CENTER } from '@/domain/geometry';
 import labels from './data/labels.json';
 import nature from './data/nature.json';
@@ -56,10 +57,10 @@ function createRingFills(): Feature[] {
 }
 
 function createVillages(language: Language): Feature[] {
-  const labeledNames = new Set(labels.map((label) => label.ru.replaceAll('ё', 'е')));
+  const labeledNames = new Set(labels.map((label) => foldCase(label.ru)));
   return regionTowns
     .filter((town) => getDistanceKm(town, MOSCOW_CENTER) > CITY_RADIUS_KM)
-    .filter((town) => !labeledNames.has(town.name.replaceAll('ё', 'е')))
+    .filter((town) => !labeledNames.has(foldCase(town.name)))
     .map(({ name, latinName, lat, lng }) =>
       createFeature(
         'village',

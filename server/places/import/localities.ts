@@ -1,3 +1,4 @@
+import { foldCase } from '@/domain/fold-case';
 import { getDistanceKm, type Coordinates } from '@/domain/geometry';
 import { createContainmentTest } from '@/domain/polygon';
 import { BUNDLED_TOWNS } from '@/server/places/gazetteer';
@@ -22,7 +23,6 @@ const SAME_TOWN_RADIUS_KM = 70;
 const SAME_VILLAGE_RADIUS_KM = 4;
 
 const isTown = ({ population }: NamedPlaceRecord) => (population ?? 0) >= MIN_TOWN_POPULATION;
-const toNameKey = (name: string) => name.toLowerCase().replaceAll('ё', 'е');
 
 /** The text that precedes a street in an address. */
 export function formatLocality(settlement: NamedPlaceRecord | undefined): string {
@@ -54,10 +54,10 @@ function createOutlineIndex<Value>(geometry: OsmGeometry) {
 /** A lookup of the nearest settlement with a given name. */
 function createNameIndex() {
   const settlementsByName = new Map<string, NamedPlaceRecord[]>();
-  const listNamed = (name: string) => settlementsByName.get(toNameKey(name)) ?? [];
+  const listNamed = (name: string) => settlementsByName.get(foldCase(name)) ?? [];
   return {
     add: (settlement: NamedPlaceRecord) =>
-      settlementsByName.set(toNameKey(settlement.name), [...listNamed(settlement.name), settlement]),
+      settlementsByName.set(foldCase(settlement.name), [...listNamed(settlement.name), settlement]),
     find: (name: string, point: Coordinates) =>
       findNearest(
         listNamed(name).filter(

@@ -43,7 +43,7 @@ export class OsmGeometry {
       if (type === 'node') geometry.locations.seal();
       for await (const elements of readElements(`Reading ${type}s`, [type])) {
         for (const element of elements) {
-          geometry.add(element);
+          geometry.addElement(element);
           hasWays ||= type === 'way';
           hasWayNodes ||= type === 'node' && !element.tags;
         }
@@ -64,7 +64,7 @@ export class OsmGeometry {
     const points =
       element.type === 'node'
         ? [{ lat: element.lat, lng: element.lon }]
-        : this.locate(this.listWayRefs(element).flatMap(sampleNodeIds));
+        : this.locateNodes(this.listWayRefs(element).flatMap(sampleNodeIds));
     if (points.length === 0) return undefined;
     if (getNamedPlaceKind(element.tags ?? {}) === 'street') return points[Math.floor(points.length / 2)];
     return { lat: getMean(points.map(({ lat }) => lat)), lng: getMean(points.map(({ lng }) => lng)) };
@@ -77,12 +77,12 @@ export class OsmGeometry {
     for (const id of ways.flatMap((refs) => [refs[0], refs.at(-1)])) {
       if (!openEnds.delete(id)) openEnds.add(id);
     }
-    const lines = ways.map((refs) => this.locate(refs));
+    const lines = ways.map((refs) => this.locateNodes(refs));
     const isComplete = lines.every((line, index) => line.length > 1 && line.length === ways[index]?.length);
     return lines.length > 0 && isComplete && openEnds.size === 0 ? lines : undefined;
   }
 
-  private locate(nodeIds: number[]): Coordinates[] {
+  private locateNodes(nodeIds: number[]): Coordinates[] {
     return nodeIds.map((id) => this.locations.get(id)).filter((point) => point !== undefined);
   }
 
@@ -93,7 +93,7 @@ export class OsmGeometry {
       .map(({ ref }) => this.refsByMemberWay.get(ref) ?? []);
   }
 
-  private add(element: OsmElement): void {
+  private addElement(element: OsmElement): void {
     const { id, tags } = element;
     const needsOutline = tags !== undefined && isArea(tags);
     const needsCenter = tags !== undefined && isSearchable(tags);

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/domain/geometry';
+import { KM_PER_LAT_DEGREE, type Coordinates } from '@/domain/geometry';
 import type { NamedPlace } from '@/server/places/named-place';
 
 /**
@@ -36,7 +36,6 @@ const KIND_COSTS: Record<NamedPlace['kind'], number> = {
   landmark: 2,
 };
 
-const KM_PER_LAT_DEGREE = 111.2;
 /** At the latitude of Moscow. */
 const KM_PER_LNG_DEGREE = 62.6;
 

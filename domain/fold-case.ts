@@ -1,0 +1,4 @@
+/** Returns `text` in lower case with е for ё, for comparing Russian names. */
+export function foldCase(text: string): string {
+  return text.toLowerCase().replace(/ё/g, 'е');
+}
