@@ -11,7 +11,6 @@ import type { WishRequest } from '@/domain/contracts/wish';
 import { itemizeEstimate } from '@/domain/fare';
 import { multiplyMoney } from '@/domain/money';
 import { getReviewReasons } from '@/domain/order-state';
-import { isInServiceArea } from '@/domain/service-area';
 import { useFormat } from '@/hooks/use-format';
 
 interface EstimateSectionProps {
