@@ -101,7 +101,7 @@ test('a ride over the company limit names the remainder and can be paid in cash'
   const { employee } = await createCompanyAccount(server, { monthlyLimit: 900 });
   const page = await openBuilder(employee, { paymentMethodId: employee.corporateMethodId });
   await getSubmitButton(page).click();
-  await expect(page.getByRole('alert')).toContainText('Only 900 ₽ is left');
+  await expect(page.getByRole('alert')).toContainText('Only 900 ₽ of the company’s monthly limit is left');
 
   await page.getByRole('radio', { name: 'Cash' }).click();
   expect((await submitOrder(page, employee)).purpose).toBe('personal');
