@@ -2,6 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { useToastStore } from '@/store/toast';
 import { EnterKeyContext } from './Form';
+import { RevealContext } from './ScrollArea';
 import { ToastHost } from './ToastHost';
 import { WindowOverlay } from './WindowOverlay';
 
@@ -18,8 +19,10 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
   const isCovered = useToastStore(({ hostIds }) => hostIds.slice(0, -1).includes(layerId));
   const content = (
     <>
-      {/* Enter in a modal's field must not submit the form underneath. */}
-      <EnterKeyContext value={undefined}>{children}</EnterKeyContext>
+      {/* A modal's field must neither submit nor scroll the form underneath. */}
+      <EnterKeyContext value={undefined}>
+        <RevealContext value={null}>{children}</RevealContext>
+      </EnterKeyContext>
       <ToastHost hostId={layerId} />
     </>
   );

@@ -1,6 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import {
-  Keyboard,
   Platform,
   ScrollView,
   StyleSheet,
@@ -9,11 +8,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { KeyboardEvents } from './keyboard-avoidance';
 
 /** Space kept above a revealed error, so that its field and label are visible too. */
 const REVEAL_MARGIN = 120;
 
-const RevealContext = createContext<((view: View) => void) | null>(null);
+export const RevealContext = createContext<((view: View) => void) | null>(null);
 
 interface ScrollAreaProps extends Pick<ScrollViewProps, 'refreshControl' | 'style'> {
   contentStyle?: StyleProp<ViewStyle>;
@@ -82,7 +82,7 @@ export function useScrollAboveKeyboard(isFocused: boolean) {
   const revealView = useContext(RevealContext);
   useEffect(() => {
     if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (viewRef.current) revealView?.(viewRef.current);
     });
     return () => subscription.remove();
