@@ -4,11 +4,12 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES, type Language } from '@/domain/enums';
 import type { ru } from '@/locales/ru';
+import type { ruConsole } from '@/locales/ru/console';
 import { loadTranslations } from './load-translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof ru };
+    resources: { translation: typeof ru & typeof ruConsole };
   }
 }
 

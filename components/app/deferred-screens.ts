@@ -1,5 +1,7 @@
 // The screens that sign-in, Home and a tracking link do not need. They load as one module, because
 // Expo moves whatever two web chunks share, such as zod and the order builder, into the first download.
+import '@/lib/register-console-translations';
+
 export { NewOrderScreen } from '@/components/booking/NewOrderScreen';
 export { ChatScreen } from '@/components/chat/ChatScreen';
 export { CompaniesConsole } from '@/components/companies/CompaniesConsole';

@@ -2,11 +2,8 @@ import { booking } from './booking';
 import { catalog } from './catalog';
 import { chat } from './chat';
 import { common } from './common';
-import { companies } from './companies';
-import { dispatch } from './dispatch';
 import { driver } from './driver';
 import { errors } from './errors';
-import { fleet } from './fleet';
 import { home } from './home';
 import { kit } from './kit';
 import { legal } from './legal';
@@ -24,11 +21,8 @@ export const en = {
   catalog,
   chat,
   common,
-  companies,
-  dispatch,
   driver,
   errors,
-  fleet,
   home,
   kit,
   legal,

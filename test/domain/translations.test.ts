@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { ERROR_STATUSES, FIELD_ERROR_CODES } from '@/domain/errors';
-import { en } from '@/locales/en';
-import { ru } from '@/locales/ru';
+import { TRANSLATIONS } from '@/test/fakes/translations';
 
+const { ru, en } = TRANSLATIONS;
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 
 function listEntries(tree: object, prefix = ''): [key: string, text: string][] {
