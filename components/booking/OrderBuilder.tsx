@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DeferredContent } from '@/components/core/DeferredContent';
 import { Form } from '@/components/core/Form';
 import { ScreenBody } from '@/components/core/ScreenBody';
+import { ScrollAnchor } from '@/components/core/ScrollAnchor';
 import { Section } from '@/components/core/Section';
 import { WishesCard } from '@/components/wishes/WishesCard';
 import { WishesSheet } from '@/components/wishes/WishesSheet';
@@ -14,7 +15,7 @@ import { ClassSection } from './ClassSection';
 import { DeliverySection } from './DeliverySection';
 import { DetailsSection } from './DetailsSection';
 import { EstimateSection } from './EstimateSection';
-import { OrderSummaryLine } from './OrderSummaryLine';
+import { OrderSummaryLine, type SummarySection } from './OrderSummaryLine';
 import { PaymentPicker } from './PaymentPicker';
 import { PickupTimePicker } from './PickupTimePicker';
 import { RouteSection } from './RouteSection';
@@ -62,11 +63,20 @@ export function OrderBuilder({
     [draft.wishes, serviceClass],
   );
   const changePickupTime = useCallback((scheduledAt: string | null) => onChange({ scheduledAt }), [onChange]);
+  const [revealCounts, setRevealCounts] = useState({ time: 0, payment: 0 });
+  const revealSection = useCallback(
+    (section: SummarySection) => setRevealCounts((counts) => ({ ...counts, [section]: counts[section] + 1 })),
+    [],
+  );
   const sectionProps = { draft, onChange, getFieldError };
 
   const footer = (
     <>
-      <OrderSummaryLine scheduledAt={draft.scheduledAt} paymentMethod={paymentMethod} />
+      <OrderSummaryLine
+        scheduledAt={draft.scheduledAt}
+        paymentMethod={paymentMethod}
+        onRevealSection={revealSection}
+      />
       <SubmitBar draft={draft} estimate={estimate} quoteQuery={quoteQuery} submission={submission} />
     </>
   );
@@ -95,6 +105,7 @@ export function OrderBuilder({
         <DeferredContent>
           {isDelivery && <DeliverySection {...sectionProps} />}
           <Section title={t('booking.time.title')}>
+            {revealCounts.time > 0 && <ScrollAnchor key={revealCounts.time} />}
             <PickupTimePicker
               value={draft.scheduledAt}
               onChange={changePickupTime}
@@ -113,6 +124,7 @@ export function OrderBuilder({
             onEdit={() => setWishesSheet({})}
           />
           <Section title={t('booking.payment.title')}>
+            {revealCounts.payment > 0 && <ScrollAnchor key={revealCounts.payment} />}
             <PaymentPicker
               methods={paymentMethods}
               value={paymentMethod?.id ?? null}
@@ -149,7 +161,7 @@ export function OrderBuilder({
         pastDrivers={pastDrivers}
         getEstimate={quote && ((newWishes) => estimateClassFare(quote, serviceClass, newWishes))}
         onChooseMinivan={() => onChange({ serviceClass: 'minivan' })}
-        onSave={(newWishes) => onChange({ wishes: newWishes })}
+        onSave={(newWishes) => void onChange({ wishes: newWishes })}
         onClose={() => setWishesSheet(null)}
       />
     </ScreenBody>

@@ -14,6 +14,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  /** The rows rendered in one pass. Tall rows need fewer than the default 10. */
+  rowsPerBatch?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function PagedList<Item>({
   renderItem,
   header,
   empty,
+  rowsPerBatch,
   contentStyle,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
@@ -57,6 +60,8 @@ export function PagedList<Item>({
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={renderFooter()}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      initialNumToRender={rowsPerBatch}
+      maxToRenderPerBatch={rowsPerBatch}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}

@@ -149,7 +149,7 @@ export function NewRouteScreen() {
         pastDrivers={pastDrivers}
         getEstimate={quote && ((newWishes) => estimateClassFare(quote, serviceClass, newWishes))}
         onChooseMinivan={() => updateDraft({ serviceClass: 'minivan' })}
-        onSave={(newWishes) => updateDraft({ wishes: newWishes })}
+        onSave={(newWishes) => void updateDraft({ wishes: newWishes })}
         onClose={() => setIsEditingWishes(false)}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/core/Chip';
@@ -16,6 +16,7 @@ import { TripRow } from './TripRow';
 
 const SCOPES = ['upcoming', 'past'] as const;
 const OTHER_TAB_PATHS = ['/', '/profile'];
+const VISIBLE_ROW_COUNT = 4;
 
 export function TripsScreen() {
   const { t } = useTranslation();
@@ -23,8 +24,10 @@ export function TripsScreen() {
   const [purpose, setPurpose] = useState<Purpose>();
   // Both lists load at once, so that switching is instant and both are cached for offline use.
   const queries = { upcoming: useOrderList('upcoming', purpose), past: useOrderList('past', purpose) };
-  const countTrips = (listScope: OrderScope) => queries[listScope].data?.pages[0]?.items.length;
+  const countTrips = (countedScope: OrderScope) => queries[countedScope].data?.pages[0]?.items.length;
   const scope = chosenScope ?? (countTrips('upcoming') === 0 && countTrips('past') ? 'past' : 'upcoming');
+  // The control answers a tap at once, and the list follows.
+  const listScope = useDeferredValue(scope);
   useOrderListTrimming(OTHER_TAB_PATHS.includes(usePathname()));
 
   function choosePurpose(nextPurpose?: Purpose) {
@@ -57,7 +60,7 @@ export function TripsScreen() {
     <EmptyState
       icon="car-sport"
       title={t('trips.empty.title')}
-      message={t(`trips.empty.${scope}`)}
+      message={t(`trips.empty.${listScope}`)}
       action={{ label: t('trips.empty.action'), onPress: () => router.navigate('/') }}
     />
   );
@@ -72,11 +75,12 @@ export function TripsScreen() {
         style={styles.scopes}
       />
       <PagedList
-        key={scope}
-        query={queries[scope]}
+        key={listScope}
+        query={queries[listScope]}
+        rowsPerBatch={VISIBLE_ROW_COUNT}
         getKey={(order) => order.id}
         renderItem={(order) => <TripRow order={order} />}
-        header={countTrips(scope) || purpose ? filter : undefined}
+        header={countTrips(listScope) || purpose ? filter : undefined}
         empty={empty}
       />
     </Screen>

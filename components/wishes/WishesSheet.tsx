@@ -23,7 +23,7 @@ interface WishesSheetProps extends WishChecklistOptions {
   /** Returns the price of one car with the given wishes. Without it the sheet shows the surcharges alone. */
   getEstimate?: (wishes: WishRequest[]) => number;
   /** The sheet closes when a returned promise resolves, and shows the error when it rejects. */
-  onSave: (wishes: WishRequest[]) => unknown;
+  onSave: (wishes: WishRequest[]) => Promise<unknown> | void;
   onClose: () => void;
 }
 
@@ -50,7 +50,7 @@ function OpenWishesSheet({
   const [form, setForm] = useState(initialForm);
   const [submitCount, setSubmitCount] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const save = useMutation({ mutationFn: async (newWishes: WishRequest[]) => onSave(newWishes) });
+  const save = useMutation({ mutationFn: (pendingSave: Promise<unknown>) => pendingSave });
 
   const formWishes = getFormWishes(form);
   const validation = validateWishForm(form);
@@ -58,7 +58,11 @@ function OpenWishesSheet({
 
   function handleSubmit() {
     setSubmitCount(submitCount + 1);
-    if (validation.success && !save.isPending) save.mutate(validation.data, { onSuccess: () => onClose() });
+    if (!validation.success || save.isPending) return;
+    const result = onSave(validation.data);
+    // A draft is saved synchronously, so the sheet closes in the same render.
+    if (result) save.mutate(result, { onSuccess: () => onClose() });
+    else onClose();
   }
 
   function handleClose() {
