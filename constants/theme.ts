@@ -46,6 +46,7 @@ export const layout = {
   margin: 20,
   touchTarget: 44,
   controlHeight: 52,
+  headerHeight: 68,
   columnWidth: 560,
   /** Window width from which a sheet is a centered panel. */
   wideBreakpoint: 768,

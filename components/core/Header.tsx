@@ -46,6 +46,6 @@ export function Header({ title, subtitle, backTo, onBack, actions }: HeaderProps
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 68, paddingHorizontal: layout.margin, paddingVertical: space.md },
+  header: { minHeight: layout.headerHeight, paddingHorizontal: layout.margin, paddingVertical: space.md },
   titles: { flex: 1 },
 });

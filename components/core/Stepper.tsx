@@ -5,8 +5,12 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
+import { StepperInput } from './StepperInput';
 import { Text } from './Text';
 import { useLiveAnnouncement } from './use-live-announcement';
+
+/** With a larger `max`, the value can also be typed. */
+const MAX_TAPPED_VALUE = 5;
 
 interface StepperProps {
   label: string;
@@ -47,16 +51,20 @@ export function Stepper({ label, description, value, min, max, onChange, error }
             disabled={value <= min}
             onPress={() => changeValue(-1)}
           />
-          <Text
-            aria-live="polite"
-            variant="heading"
-            color={value > 0 ? colors.ink : colors.inkMuted}
-            align="center"
-            tabular
-            style={styles.value}
-          >
-            {value}
-          </Text>
+          {max > MAX_TAPPED_VALUE ? (
+            <StepperInput label={label} value={value} min={min} max={max} onChange={onChange} />
+          ) : (
+            <Text
+              aria-live="polite"
+              variant="heading"
+              color={value > 0 ? colors.ink : colors.inkMuted}
+              align="center"
+              tabular
+              style={styles.value}
+            >
+              {value}
+            </Text>
+          )}
           <IconButton
             icon="add"
             variant="plain"

@@ -30,7 +30,8 @@ export function ToastHost({ hostId = ROOT_HOST_ID }: { hostId?: string }) {
       key={toast.message}
       role="alert"
       distance={-space.lg}
-      style={[styles.host, { top: insets.top + space.md }]}
+      // Below the header, so that the title and the back button stay usable.
+      style={[styles.host, { top: insets.top + layout.headerHeight }]}
     >
       {/* A press navigates, which from a modal would open the screen underneath it. */}
       <ToastCard {...toast} onPress={hostId === ROOT_HOST_ID ? toast.onPress : undefined} />

@@ -15,7 +15,6 @@ import type { TripSelection } from './CarList';
 import { OrderMap } from './OrderMap';
 import { StatusHero } from './StatusHero';
 
-const HEADER_HEIGHT = layout.touchTarget + 2 * space.md;
 const PANEL_OVERLAP = radii.xl;
 /** Fractions of the window height. */
 const MAP_HEIGHTS = { finished: 0.36, open: 0.46, expanded: 0.82 };
@@ -44,7 +43,7 @@ export function RideLayout({ order, leading, actions, children }: RideLayoutProp
     insets.top + MIN_MAP_HEIGHT,
     Math.round(windowHeight * MAP_HEIGHTS[isMapExpanded ? 'expanded' : defaultSize]),
   );
-  const mapHiddenOffset = mapHeight - PANEL_OVERLAP - insets.top - HEADER_HEIGHT;
+  const mapHiddenOffset = mapHeight - PANEL_OVERLAP - insets.top - layout.headerHeight;
 
   return (
     <View style={styles.screen}>
@@ -69,7 +68,7 @@ export function RideLayout({ order, leading, actions, children }: RideLayoutProp
           <OrderMap
             order={order}
             {...selection}
-            padding={{ top: insets.top + HEADER_HEIGHT - space.md, bottom: PANEL_OVERLAP }}
+            padding={{ top: insets.top + layout.headerHeight - space.md, bottom: PANEL_OVERLAP }}
           />
           <LinearGradient colors={[colors.transparent, colors.page]} style={styles.mapEdge} />
         </View>
@@ -101,7 +100,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     pointerEvents: 'auto',
   },
-  headerRow: { height: HEADER_HEIGHT, paddingHorizontal: layout.margin, pointerEvents: 'box-none' },
+  headerRow: { height: layout.headerHeight, paddingHorizontal: layout.margin, pointerEvents: 'box-none' },
   titleSlot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
   title: {
     overflow: 'hidden',
