@@ -13,6 +13,11 @@ export function getEntranceText(entrance: string, t: TFunction): string {
   return /^\d+\S?$/.test(entrance) ? t('map.entranceNumber', { entrance }) : entrance;
 }
 
+/** The label, with a no-break space before a short last word such as a house number or a terminal letter. */
+export function getPlaceTitle({ label }: PlaceText): string {
+  return label.replace(/ (\S{1,3})$/, '\u00A0$1');
+}
+
 /** The parts of the address that the label does not already show, and the entrance. */
 export function getPlaceSubtitle({ label, address, entrance }: PlaceText, t: TFunction): string {
   const labelParts = splitParts(label.toLowerCase());

@@ -9,7 +9,7 @@ import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { colors, radii, space } from '@/constants/theme';
 import type { Place } from '@/domain/contracts/place';
-import { getPlaceSubtitle } from '@/lib/place-text';
+import { getPlaceSubtitle, getPlaceTitle } from '@/lib/place-text';
 import { EntranceSheet } from './EntranceSheet';
 import { PlaceDot, type RouteEnd } from './PlaceDot';
 
@@ -47,7 +47,7 @@ export function AddressField({ target, place, onPress, onChange, label, error }:
         <PlaceDot target={target} />
         <View style={styles.texts}>
           <Text variant={place ? 'bodyStrong' : 'heading'} color={place ? colors.ink : colors.inkSecondary}>
-            {title}
+            {place ? getPlaceTitle(place) : title}
           </Text>
           {subtitle ? (
             <Text variant="caption" color={colors.inkMuted}>

@@ -6,6 +6,7 @@ import { Section } from '@/components/core/Section';
 import { Stepper } from '@/components/core/Stepper';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { MAX_CAR_COUNT } from '@/domain/order-state';
+import { getTransferKind } from '@/lib/order-request';
 import { RiderFields } from './RiderFields';
 import type { SectionProps } from './section-props';
 
@@ -25,7 +26,8 @@ export function DetailsSection({ draft, onChange, getFieldError }: SectionProps)
           error={getFieldError('carCount')}
         />
         <Divider />
-        {!isDelivery && (
+        {/* A transfer asks for its rider beside the flight or train number. */}
+        {!isDelivery && !getTransferKind(draft) && (
           <>
             <RiderFields
               value={draft.rider}

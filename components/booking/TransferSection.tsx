@@ -8,6 +8,7 @@ import type { WishCode } from '@/domain/enums';
 import { MAX_TRANSFER_NUMBER_LENGTH } from '@/domain/limits';
 import { findWish } from '@/domain/wishes';
 import { getTransferKind } from '@/lib/order-request';
+import { RiderFields } from './RiderFields';
 import type { SectionProps } from './section-props';
 
 const TRANSFER_WISH_CODES = ['sign_meet', 'luggage'] as const;
@@ -37,6 +38,11 @@ export function TransferSection({
           value={draft.transferNumber}
           onChangeText={(transferNumber) => onChange({ transferNumber })}
           error={getFieldError('transferNumber')}
+        />
+        <RiderFields
+          value={draft.rider}
+          onChange={(rider) => onChange({ rider })}
+          getFieldError={getFieldError}
         />
         {suggestedCodes.length > 0 && (
           <Row gap="sm" wrap>

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/core/Card';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Header, navigateBack } from '@/components/core/Header';
 import { QueryState } from '@/components/core/QueryState';
 import { Screen } from '@/components/core/Screen';
-import { SubmitCountContext, useScrollIntoView } from '@/components/core/ScrollArea';
+import { ScrollAnchor } from '@/components/core/ScrollAnchor';
+import { SubmitCountContext } from '@/components/core/ScrollArea';
 import { LoadingList } from '@/components/core/Skeleton';
 import { CallDispatcherButton } from '@/components/support/CallDispatcherButton';
 import type { DriverTrip } from '@/domain/contracts/driver';
@@ -27,11 +28,6 @@ import { TripContacts } from './TripContacts';
 import { TripFacts, TripNotes } from './TripFacts';
 import { TripProgress } from './TripProgress';
 import { useSeenReport } from './use-seen-report';
-
-/** Scrolls the screen to its top on mount. */
-function TopAnchor() {
-  return <View ref={useScrollIntoView()} collapsable={false} style={styles.anchor} />;
-}
 
 function TripHeader({ trip: { order, state, carNumber } }: { trip: DriverTrip }) {
   const { t } = useTranslation();
@@ -74,7 +70,7 @@ function AssignedTrip({ trip, hasOtherActiveTrip }: { trip: DriverTrip; hasOther
 
   return (
     <Screen header={<TripHeader trip={trip} />} footer={footer}>
-      <TopAnchor key={state} />
+      <ScrollAnchor key={state} style={styles.topAnchor} />
       <RefusalBanners />
       {isTripActive(state) && <LocationWarning />}
       <TripAlerts trip={trip} />
@@ -145,5 +141,5 @@ export function DriverTripScreen({ tripId }: { tripId: string }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', top: 0 },
+  topAnchor: { height: 0 },
 });

@@ -5,13 +5,14 @@ import { Button } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { Column } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
+import { createArc } from '@/components/map/map-geometry';
 import { RideMap } from '@/components/map/RideMap';
 import { colors, space } from '@/constants/theme';
 import type { DriverTrip } from '@/domain/contracts/driver';
 import { isBeforeBoarding } from '@/domain/trip-state';
 import { useFormat } from '@/hooks/use-format';
 import { openNavigator } from '@/lib/open-navigator';
-import { getPlaceSubtitle } from '@/lib/place-text';
+import { getPlaceSubtitle, getPlaceTitle } from '@/lib/place-text';
 import { toServerTime } from '@/store/clock';
 import { useLocationSharing } from '@/store/location-sharing';
 import { showToast } from '@/store/toast';
@@ -29,6 +30,7 @@ export function NextStopCard({ trip }: { trip: DriverTrip }) {
     [fix, id],
   );
   const isPickup = isBeforeBoarding(state);
+  const isDriving = state !== 'arrived';
   const subtitle = getPlaceSubtitle(stop, t);
 
   async function handleNavigate() {
@@ -37,13 +39,14 @@ export function NextStopCard({ trip }: { trip: DriverTrip }) {
 
   return (
     <Card padded={false}>
-      {state !== 'arrived' && (
+      {isDriving && (
         <View style={styles.map}>
           <RideMap
             isInteractive={false}
             pickup={order.originPlace}
             destination={isPickup ? null : order.destPlace}
             routePath={isPickup ? null : order.routePath}
+            route={fix && isPickup ? { path: createArc(fix, stop), isSchematic: true } : undefined}
             cars={cars}
             focus={fix ? [fix, stop] : undefined}
             focusKey={state}
@@ -55,21 +58,23 @@ export function NextStopCard({ trip }: { trip: DriverTrip }) {
           <Text variant="label" color={colors.inkMuted}>
             {t(`driver.${getWordingKey(trip)}.${isPickup ? 'pickup' : 'destination'}`)}
           </Text>
-          <Text variant="title">{stop.label}</Text>
+          <Text variant="title">{getPlaceTitle(stop)}</Text>
           {subtitle ? <Text color={colors.inkSecondary}>{subtitle}</Text> : null}
-          {isPickup && (
+          {isPickup && (isDriving || order.scheduledAt !== null) && (
             <Text variant="bodyStrong" color={colors.gold}>
               {order.scheduledAt ? formatDateTime(order.scheduledAt) : t('driver.asSoonAsPossible')}
             </Text>
           )}
         </Column>
-        <Button
-          label={t('driver.openNavigator')}
-          icon="navigate"
-          variant="secondary"
-          size="small"
-          onPress={handleNavigate}
-        />
+        {isDriving && (
+          <Button
+            label={t('driver.openNavigator')}
+            icon="navigate"
+            variant="secondary"
+            size="small"
+            onPress={handleNavigate}
+          />
+        )}
       </Column>
     </Card>
   );

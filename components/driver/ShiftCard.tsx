@@ -13,6 +13,7 @@ export function ShiftCard() {
   const setShift = useSetShift();
   if (!driver) return null;
 
+  const shiftState = driver.isOnShift ? 'on' : 'off';
   const tone = driver.isOnShift ? 'success' : undefined;
   return (
     <Card tone={tone}>
@@ -20,8 +21,8 @@ export function ShiftCard() {
         <IconTile icon="power" tone={tone} />
         <Column fill>
           <Switch
-            label={t('driver.shift.label')}
-            description={t(driver.isOnShift ? 'driver.shift.on' : 'driver.shift.off')}
+            label={t(`driver.shift.${shiftState}.label`)}
+            description={t(`driver.shift.${shiftState}.hint`)}
             checked={driver.isOnShift}
             disabled={setShift.isPending}
             error={setShift.isError ? getErrorText(setShift.error) : null}

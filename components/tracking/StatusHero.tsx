@@ -12,11 +12,19 @@ import { isOrderOpen } from '@/domain/order-state';
 import { isTripActive } from '@/domain/trip-state';
 import { useNow } from '@/hooks/use-now';
 import { findLeadTrip, getOrderStatus, type OrderStatus } from '@/lib/order-status';
+import { CarStateCounts } from './CarStateCounts';
 import { getStatusTitle, STATUS_APPEARANCES } from './status-appearance';
 import { StatusEmblem } from './StatusEmblem';
 import { useStatusMessage } from './use-status-message';
 
-const PROGRESS_STEPS: readonly OrderStatus[] = ['searching', 'assigned', 'en_route', 'arrived', 'on_trip'];
+const PROGRESS_STEPS: readonly OrderStatus[] = [
+  'searching',
+  'assigned',
+  'en_route',
+  'arrived',
+  'on_trip',
+  'done',
+];
 
 export function StatusHero({ order }: { order: OrderTracking }) {
   const { t } = useTranslation();
@@ -54,6 +62,9 @@ export function StatusHero({ order }: { order: OrderTracking }) {
             <View key={step} style={[styles.step, index <= stepIndex && { backgroundColor: tone.ink }]} />
           ))}
         </Row>
+      )}
+      {order.trips.length > 1 && order.trips.some(({ driver }) => driver) && (
+        <CarStateCounts trips={order.trips} />
       )}
     </LinearGradient>
   );

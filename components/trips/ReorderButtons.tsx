@@ -19,12 +19,14 @@ export function ReorderButtons({ order }: { order: Order }) {
   return (
     <Row gap="sm" wrap>
       <Button {...buttonProps} label={t('trips.repeat')} icon="repeat" onPress={() => openBuilder(false)} />
-      <Button
-        {...buttonProps}
-        label={t('trips.returnTrip')}
-        icon="return-up-back"
-        onPress={() => openBuilder(true)}
-      />
+      {order.state === 'completed' && (
+        <Button
+          {...buttonProps}
+          label={t('trips.returnTrip')}
+          icon="return-up-back"
+          onPress={() => openBuilder(true)}
+        />
+      )}
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { Text } from '@/components/core/Text';
 import { colors, space } from '@/constants/theme';
 import { textStyles } from '@/constants/typography';
 import type { PlaceInput } from '@/domain/contracts/place';
-import { getPlaceSubtitle } from '@/lib/place-text';
+import { getPlaceSubtitle, getPlaceTitle } from '@/lib/place-text';
 
 /** Centers the dot on the first line of text. */
 const DOT_OFFSET = (textStyles.body.lineHeight - PLACE_DOT_SIZE) / 2;
@@ -31,7 +31,7 @@ export function RouteSummary({ origin, destination, isCompact = false }: RouteSu
         </View>
         <View style={[styles.texts, isOrigin && { paddingBottom: isCompact ? space.xs : space.lg }]}>
           <Text variant={isCompact ? 'body' : 'bodyStrong'} numberOfLines={isCompact ? 2 : undefined}>
-            {place.label}
+            {getPlaceTitle(place)}
           </Text>
           {subtitle ? (
             <Text variant="caption" color={colors.inkMuted}>

@@ -78,6 +78,7 @@ export function WishDetails({ code, form, errors, pastDrivers, onChange }: WishD
         <Field
           label={t('wishes.sign.text')}
           placeholder={t('wishes.sign.placeholder')}
+          hint={t('wishes.sign.hint')}
           value={form.sign_meet.signText ?? ''}
           maxLength={MAX_SIGN_TEXT_LENGTH}
           onChangeText={(signText) => onChange({ sign_meet: { code, signText } })}

@@ -16,7 +16,10 @@ export const driver = {
   unreadMessages_one: '{{count}} new message',
   unreadMessages_other: '{{count}} new messages',
   sections: { active: 'Current', upcoming: 'Upcoming', finished: 'In the last hour' },
-  shift: { label: 'On shift', on: 'You’re receiving new orders', off: 'Turn on to receive orders' },
+  shift: {
+    on: { label: 'On shift', hint: 'You’re receiving new orders' },
+    off: { label: 'Go on shift', hint: 'You aren’t receiving orders' },
+  },
   empty: {
     title: 'No trips yet',
     onShift: 'A new order will appear here as soon as it’s assigned to you.',

@@ -58,7 +58,12 @@ export const wishes = {
     hasWheelchair: 'Folding wheelchair',
     needsBagHelp: 'Help with bags',
   },
-  sign: { text: 'Text on the sign', placeholder: 'Guest or company name', quoted: '“{{text}}”' },
+  sign: {
+    text: 'Text on the sign',
+    placeholder: 'Guest or company name',
+    hint: 'Leave empty to use the passenger’s name',
+    quoted: '“{{text}}”',
+  },
   driver: {
     letDispatchChoose: 'Let dispatch choose',
     dispatchChooses: 'Dispatch will choose',

@@ -18,7 +18,10 @@ export const driver = {
   unreadMessages_many: '{{count}} новых сообщений',
   unreadMessages_other: '{{count}} нового сообщения',
   sections: { active: 'Текущая', upcoming: 'Предстоящие', finished: 'За последний час' },
-  shift: { label: 'На смене', on: 'Вы получаете новые заказы', off: 'Включите, чтобы получать заказы' },
+  shift: {
+    on: { label: 'На смене', hint: 'Вы получаете новые заказы' },
+    off: { label: 'Выйти на смену', hint: 'Сейчас заказы не приходят' },
+  },
   empty: {
     title: 'Поездок пока нет',
     onShift: 'Новый заказ появится здесь, как только его назначат вам.',

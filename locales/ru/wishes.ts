@@ -67,7 +67,12 @@ export const wishes = {
     hasWheelchair: 'Складное кресло-коляска',
     needsBagHelp: 'Помочь с вещами',
   },
-  sign: { text: 'Текст на табличке', placeholder: 'Имя гостя или компания', quoted: '«{{text}}»' },
+  sign: {
+    text: 'Текст на табличке',
+    placeholder: 'Имя гостя или компания',
+    hint: 'Если не заполнить, напишем имя пассажира',
+    quoted: '«{{text}}»',
+  },
   driver: {
     letDispatchChoose: 'На выбор диспетчера',
     dispatchChooses: 'Выберет диспетчер',
