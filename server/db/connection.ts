@@ -20,7 +20,7 @@ typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 
 export function createPool(options: pg.PoolConfig, onConnectionError: (error: Error) => void): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, ...options, types: typeParsers });
+  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, types: typeParsers, ...options });
   // Without a listener, a dropped connection is an uncaught exception. The pool listens to idle clients only.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onConnectionError));

@@ -5,7 +5,9 @@ import {
   type Runner,
   type RunnerOptions,
 } from 'graphile-worker';
+import pg from 'pg';
 import type { ServerContext } from '@/server/context';
+import { createPool } from '@/server/db/connection';
 import { jobList } from '@/server/job-list';
 
 const CONCURRENCY = 4;
@@ -14,8 +16,6 @@ const RESTART_DELAY_MS = 2000;
 export function createWorkerOptions(context: ServerContext): RunnerOptions {
   const logger = context.logger.child({ component: 'jobs' });
   return {
-    connectionString: context.config.databaseUrl,
-    maxPoolSize: CONCURRENCY,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     // The metadata argument is dropped because it holds the job's payload.
@@ -30,6 +30,19 @@ export function createWorkerOptions(context: ServerContext): RunnerOptions {
   };
 }
 
+/** Resolves when `runner` will run no more jobs, including two cases that leave `runner.promise` pending. */
+function waitForRunnerEnd({ promise, events }: Runner): Promise<unknown> {
+  return new Promise((resolve) => {
+    promise.then(resolve, resolve);
+    // The shutdown never completes if the results of several jobs could not be saved.
+    events.once('pool:gracefulShutdown', ({ message }) => resolve(message));
+    // If the first poll fails, the runner caches the error and repeats it on every later poll.
+    const handlePollError = ({ error }: { error: unknown }) => resolve(error);
+    events.once('worker:getJob:error', handlePollError);
+    events.once('worker:getJob:empty', () => events.off('worker:getJob:error', handlePollError));
+  });
+}
+
 /** Runs queued and cron jobs until the returned function is called. */
 export async function startJobWorker(context: ServerContext): Promise<() => Promise<void>> {
   const parsedCronItems = parseCronItems(
@@ -37,21 +50,27 @@ export async function startJobWorker(context: ServerContext): Promise<() => Prom
       cron ? [{ task: name, match: cron, options: { maxAttempts, backfillPeriod: 0 } }] : [],
     ),
   );
+  // A runner that stops removes the error listeners of its own pool, so a dying connection would crash the process.
+  const pgPool = createPool(
+    { connectionString: context.config.databaseUrl, max: CONCURRENCY, types: pg.types },
+    (error) => context.logger.warn({ err: error }, 'Job queue connection lost'),
+  );
   let runner: Runner | null = null;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  /** The runner shuts itself down after a long database outage. */
   function scheduleRestart(error: unknown): void {
-    runner = null;
     if (isStopped) return;
+    // `stop` rejects if the runner has stopped already.
+    runner?.stop().catch(() => undefined);
+    runner = null;
     context.logger.warn({ err: error }, 'Job worker stopped and will restart');
     restartTimer = setTimeout(() => (pendingStart = startRunner().catch(scheduleRestart)), RESTART_DELAY_MS);
   }
 
   async function startRunner(): Promise<void> {
-    runner = await run({ ...createWorkerOptions(context), parsedCronItems });
-    void runner.promise.then(scheduleRestart, scheduleRestart);
+    runner = await run({ ...createWorkerOptions(context), pgPool, parsedCronItems });
+    void waitForRunnerEnd(runner).then(scheduleRestart);
   }
 
   let pendingStart = startRunner();
@@ -62,5 +81,6 @@ export async function startJobWorker(context: ServerContext): Promise<() => Prom
     clearTimeout(restartTimer);
     await pendingStart;
     await runner?.stop();
+    await pgPool.end();
   };
 }

@@ -13,7 +13,11 @@ const RESCHEDULE_DUE_JOBS_SQL = `
  * A failed job is retried by a later call, once the clock has passed its backoff. Returns the jobs in error.
  */
 export async function runDueJobs(context: ServerContext): Promise<{ name: string; error: string }[]> {
-  const options = { ...createWorkerOptions(context), concurrency: 1 };
+  const options = {
+    ...createWorkerOptions(context),
+    connectionString: context.config.databaseUrl,
+    concurrency: 1,
+  };
   const jobNames = Object.keys(options.taskList ?? {});
   const rescheduleDueJobs = async (includesRetries: boolean) =>
     (await context.client.query(RESCHEDULE_DUE_JOBS_SQL, [context.now(), includesRetries, jobNames]))
