@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { createFrameReader, splitIntoFrames } from './frames';
 import { openNotifyChannel } from './notify-channel';
 
-const BATCH_INTERVAL_MS = 20;
+const BATCH_INTERVAL_MS = 10;
 
 /** A topic name that carries the type of its messages. Messages must survive a JSON round trip. */
 export type Topic<Message> = string & { readonly messageType?: Message };
@@ -34,6 +34,7 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
   const listenersByTopic = new Map<string, Listener[]>();
   let readFrame = createFrameReader(serverId);
   let batch: Envelope[] = [];
+  let hasDiscardedMessages = false;
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
   function deliver(topic: string, message: unknown, isLocal: boolean): void {
@@ -49,13 +50,19 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
   function flushBatch(): void {
     clearTimeout(flushTimer);
     flushTimer = undefined;
-    if (batch.length > 0) void channel.notify(splitIntoFrames(serverId, JSON.stringify(batch)));
+    if (batch.length === 0) return;
+    if (channel.hasPeers()) void channel.notify(splitIntoFrames(serverId, JSON.stringify(batch)));
+    else hasDiscardedMessages = true;
     batch = [];
   }
 
-  function publish(topic: string, message: unknown): void {
+  function sendToPeers(topic: string, message: unknown): void {
     batch.push([topic, message]);
     flushTimer ??= setTimeout(flushBatch, BATCH_INTERVAL_MS);
+  }
+
+  function publish(topic: string, message: unknown): void {
+    sendToPeers(topic, message);
     deliver(topic, message, true);
   }
 
@@ -70,6 +77,11 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
       const text = readFrame(frame);
       if (text === null) return;
       for (const [topic, message] of JSON.parse(text) as Envelope[]) deliver(topic, message, false);
+    },
+    onPeerJoined() {
+      // The peer was already listening, so it may rely on a message that was discarded a moment ago.
+      if (hasDiscardedMessages) sendToPeers(CONNECTION_TOPIC, true);
+      hasDiscardedMessages = false;
     },
     // The peer may have committed changes whose messages it never sent.
     onPeerLost: () => deliver(CONNECTION_TOPIC, true, true),

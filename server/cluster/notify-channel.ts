@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { ANNOUNCE_SHUTDOWN_SQL, trackPeers } from './peers';
+import { ANNOUNCE_SHUTDOWN_SQL, trackPeers, type PeerTracker } from './peers';
 
 const CHANNEL_NAME = 'kareta_cluster';
 const RECONNECT_DELAY_MS = 500;
@@ -12,15 +12,16 @@ interface NotifyChannelOptions {
   logger: Logger;
   onPayload(payload: string): void;
   onConnectionChange(isConnected: boolean): void;
+  onPeerJoined(): void;
   /** Another server has crashed or lost its connection. */
   onPeerLost(): void;
 }
 
 /** A dedicated LISTEN connection that reconnects. Rejects if the first connection fails. */
 export async function openNotifyChannel(options: NotifyChannelOptions) {
-  const { databaseUrl, logger, onPayload, onConnectionChange, onPeerLost } = options;
+  const { databaseUrl, logger, onPayload, onConnectionChange, onPeerJoined, onPeerLost } = options;
   let activeClient: pg.Client | null = null;
-  let detectLostPeer: () => Promise<boolean>;
+  let peerTracker: PeerTracker;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let pendingReconnect = Promise.resolve();
   let isClosed = false;
@@ -48,7 +49,7 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
     try {
       await client.connect();
       await client.query(`LISTEN ${CHANNEL_NAME}`);
-      detectLostPeer = await trackPeers(client);
+      peerTracker = await trackPeers(client, onPeerJoined);
     } catch (error) {
       void client.end();
       throw error;
@@ -79,7 +80,7 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
 
   /** Also detects that this connection died without a TCP reset, which looks the same as a quiet channel. */
   async function checkPeers(): Promise<void> {
-    if (await detectLostPeer()) onPeerLost();
+    if (await peerTracker.detectLostPeer()) onPeerLost();
   }
 
   await connect();
@@ -87,6 +88,7 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
 
   return {
     isConnected: () => activeClient !== null,
+    hasPeers: () => peerTracker.hasPeers(),
     /** Sends `payloads` in one transaction. They are dropped while the channel is disconnected. */
     notify: (payloads: string[]) =>
       enqueueQuery((client) =>

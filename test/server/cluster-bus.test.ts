@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { withAdminClient } from '@/dev/server/local-postgres';
 import { connectClusterBus, defineTopic } from '@/server/cluster/bus';
 import { createFrameReader, splitIntoFrames } from '@/server/cluster/frames';
@@ -20,6 +20,16 @@ async function connectSubscriber() {
   bus.subscribe(TOPIC, (message) => messages.push(message));
   bus.onConnectionChange((isConnected) => connectionChanges.push(isConnected));
   return { bus, messages, connectionChanges };
+}
+
+async function connectPair() {
+  const [first, second] = [await connectSubscriber(), await connectSubscriber()];
+  // This message follows the second server's join announcement, so the first then knows of its peer.
+  await new Promise((resolve) => {
+    first.bus.subscribe('greeting', resolve);
+    second.bus.publish('greeting', null);
+  });
+  return [first, second];
 }
 
 function terminateNewestConnection() {
@@ -49,7 +59,7 @@ test('frames fit a NOTIFY payload and reassemble to the original text', () => {
 });
 
 test('the publisher receives its own message synchronously and only once', async () => {
-  const [first, second] = [await connectSubscriber(), await connectSubscriber()];
+  const [first, second] = await connectPair();
   first.bus.publish(TOPIC, 'request');
   expect(first.messages).toEqual(['request']);
   await expect.poll(() => second.messages).toEqual(['request']);
@@ -58,7 +68,7 @@ test('the publisher receives its own message synchronously and only once', async
 });
 
 test('another server receives a burst larger than one payload in order', async () => {
-  const [first, second] = [await connectSubscriber(), await connectSubscriber()];
+  const [first, second] = await connectPair();
   const messages = Array.from({ length: 500 }, (_, index) => ({ index, text: 'Карета подана '.repeat(10) }));
   for (const message of messages) first.bus.publish(TOPIC, message);
   await expect.poll(() => second.messages).toEqual(messages);
@@ -73,16 +83,25 @@ test('a subscriber that throws does not affect the publisher', async () => {
 });
 
 test('after a lost connection, every server is told to resynchronize', async () => {
-  const [steady, interrupted] = [await connectSubscriber(), await connectSubscriber()];
+  const [steady, interrupted] = await connectPair();
   await terminateNewestConnection();
   await expect.poll(() => interrupted.connectionChanges).toEqual([false, true]);
   await expect.poll(() => steady.connectionChanges).toEqual([true]);
 });
 
 test('after a server crashes, the others are told to resynchronize', async () => {
-  const [survivor, crashed] = [await connectSubscriber(), await connectSubscriber()];
+  const [survivor, crashed] = await connectPair();
   // A crashed server never reconnects.
   crashed.bus.onConnectionChange(crashed.bus.close);
   await terminateNewestConnection();
   await expect.poll(() => survivor.connectionChanges).toEqual([true]);
+});
+
+test('a server that joins after messages were discarded is told to resynchronize', async () => {
+  const { bus } = await connectSubscriber();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  bus.publish(TOPIC, 'message for no peer');
+  vi.runAllTimers().useRealTimers();
+  const newcomer = await connectSubscriber();
+  await expect.poll(() => newcomer.connectionChanges).toEqual([true]);
 });
