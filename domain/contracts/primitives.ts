@@ -45,13 +45,15 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
 }
 
 const isInCurrentCentury = (isoText: string) => isoText.startsWith('20');
+// ISO 8601 allows these, but PostgreSQL cannot parse an offset of 16 hours or a very long fraction.
+const UNPARSABLE_INSTANT = /[+-](1[6-9]|2\d):\d\d$|\.\d{10}/;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const nameSchema = createRequiredTextSchema(100);
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'invalid_date' })
-  .refine(isInCurrentCentury, 'invalid_date');
+  .refine((text) => isInCurrentCentury(text) && !UNPARSABLE_INSTANT.test(text), 'invalid_date');
 export const dateSchema = z.iso.date('invalid_date').refine(isInCurrentCentury, 'invalid_date');
 export const okSchema = z.object({ ok: z.literal(true) });
 

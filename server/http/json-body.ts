@@ -3,6 +3,8 @@ import { createValidationError, DomainError } from '@/domain/errors';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_NESTING_DEPTH = 16;
+/** Validation reports every invalid item, which for thousands of them would block the event loop. */
+const MAX_ITEM_COUNT = 100;
 
 const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 
@@ -26,9 +28,14 @@ function readBytes(request: IncomingMessage): Promise<Buffer> {
   });
 }
 
-function exceedsDepth(value: unknown, maxDepth: number): boolean {
+function exceedsStructureLimits(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
-  return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+  const children = Object.values(value);
+  return (
+    maxDepth === 0 ||
+    children.length > MAX_ITEM_COUNT ||
+    children.some((child) => exceedsStructureLimits(child, maxDepth - 1))
+  );
 }
 
 function parseJson(bytes: Buffer): unknown {
@@ -46,8 +53,8 @@ export async function readJsonBody(request: IncomingMessage): Promise<unknown> {
   if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw createTooLargeError();
   const bytes = await readBytes(request);
   const body = bytes.length === 0 ? {} : parseJson(bytes);
-  if (exceedsDepth(body, MAX_NESTING_DEPTH)) {
-    const message = `The request body is nested deeper than ${MAX_NESTING_DEPTH} levels`;
+  if (exceedsStructureLimits(body, MAX_NESTING_DEPTH)) {
+    const message = `The request body is nested deeper than ${MAX_NESTING_DEPTH} levels, or has an array or object of over ${MAX_ITEM_COUNT} items`;
     throw new DomainError('validation_failed', message, { body: 'invalid' });
   }
   return body;
