@@ -35,6 +35,7 @@ export function ApproveSheet({ order, onClose }: OrderActionProps) {
   return (
     <FormSheet
       form={form}
+      hasChanges={priceText !== ''}
       title={t('dispatch.approve.title', { number: order.number })}
       subtitle={joinDetails(order.reviewReasons.map((reason) => t(`dispatch.reviewReasons.${reason}`)))}
       submitLabel={t('dispatch.approve.action')}

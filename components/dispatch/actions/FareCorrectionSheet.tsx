@@ -53,7 +53,7 @@ export function FareCorrectionSheet({ order, trip, onClose }: TripActionProps) {
   return (
     <FormSheet
       form={form}
-      hasChanges={comment !== ''}
+      hasChanges={amountText !== '' || comment !== ''}
       title={t('dispatch.trip.correctFare')}
       subtitle={describeTrip(t, order, trip)}
       submitLabel={t('dispatch.correction.save')}
