@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/core/Button';
-import { EmptyState } from '@/components/core/EmptyState';
 import { IconButton } from '@/components/core/IconButton';
 import { ConsolePage } from '@/components/dispatch/ConsolePage';
 import { useColumnCount } from '@/components/dispatch/use-column-count';
@@ -19,13 +18,13 @@ function selectCompany(companyId: string | undefined): void {
 
 export function CompaniesConsole() {
   const { t } = useTranslation();
-  const { company: companyId } = useLocalSearchParams<{ company?: string }>();
+  const params = useLocalSearchParams<{ company?: string }>();
   const isWide = useColumnCount() > 1;
   const createCompany = useCreateCompany();
   const [isCreating, setIsCreating] = useState(false);
-  const hasCompanies = useCompanies('').data?.pages[0]?.items.length !== 0;
+  const firstCompany = useCompanies('').data?.pages[0]?.items[0];
+  const companyId = params.company ?? (isWide ? firstCompany?.id : undefined);
   const isListVisible = isWide || !companyId;
-  const isDetailVisible = Boolean(companyId) || (isWide && hasCompanies);
 
   async function handleCreate(values: NewCompany) {
     const company = await createCompany.mutateAsync(values);
@@ -49,23 +48,15 @@ export function CompaniesConsole() {
     >
       <View style={styles.panes}>
         {isListVisible && (
-          <View style={isDetailVisible ? styles.listPane : styles.fillPane}>
+          <View style={companyId ? styles.listPane : styles.fillPane}>
             <CompanyList selectedId={companyId} onSelect={selectCompany} />
           </View>
         )}
-        {isDetailVisible && (
+        {companyId ? (
           <View style={styles.fillPane}>
-            {companyId ? (
-              <CompanyDetail companyId={companyId} />
-            ) : (
-              <EmptyState
-                icon="briefcase"
-                title={t('companies.chooseTitle')}
-                message={t('companies.chooseMessage')}
-              />
-            )}
+            <CompanyDetail companyId={companyId} />
           </View>
-        )}
+        ) : null}
       </View>
       {isCreating && <CompanySheet onSave={handleCreate} onClose={() => setIsCreating(false)} />}
     </ConsolePage>

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/core/Button';
@@ -18,6 +19,13 @@ import { showToast } from '@/store/toast';
 import { StatementRow } from './StatementRow';
 import { StatementTotals } from './StatementTotals';
 
+const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/;
+
+/** The month is kept in the URL, so that it stays chosen from one company to the next. */
+function selectMonth(month: string): void {
+  router.setParams({ month });
+}
+
 function getPreviousMonth(month: string): string {
   return getMoscowMonth(addCalendarDays(`${month}-01`, -1));
 }
@@ -31,7 +39,8 @@ export function StatementList({ company, header }: { company: Company; header: R
   const { formatMonth } = useFormat();
   const { getErrorText } = useErrorText();
   const isWide = useColumnCount() > 1;
-  const [month, setMonth] = useState(() => getMoscowMonth(getServerNow()));
+  const { month: monthParam = '' } = useLocalSearchParams<{ month?: string }>();
+  const month = MONTH_PATTERN.test(monthParam) ? monthParam : getMoscowMonth(getServerNow());
   const statementQuery = useStatement(company.id, month);
   const download = useDownloadStatement(company);
   const statement = statementQuery.data?.pages[0];
@@ -53,7 +62,7 @@ export function StatementList({ company, header }: { company: Company; header: R
               <IconButton
                 icon="chevron-back"
                 label={t('companies.statement.previousMonth')}
-                onPress={() => setMonth(getPreviousMonth)}
+                onPress={() => selectMonth(getPreviousMonth(month))}
               />
               <Text aria-live="polite" variant="heading" align="center" style={styles.month}>
                 {formatMonth(month)}
@@ -61,7 +70,7 @@ export function StatementList({ company, header }: { company: Company; header: R
               <IconButton
                 icon="chevron-forward"
                 label={t('companies.statement.nextMonth')}
-                onPress={() => setMonth(getNextMonth)}
+                onPress={() => selectMonth(getNextMonth(month))}
               />
             </Row>
             <Button

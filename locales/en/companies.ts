@@ -6,8 +6,6 @@ export const companies = {
   emptyMessage: 'Add a company and give its code to the employees.',
   noMatches: 'Nothing found',
   noMatchesMessage: 'Check the search text or shorten it.',
-  chooseTitle: 'Choose a company',
-  chooseMessage: 'Its code, limit, members and statement will appear here.',
   active: 'Active',
   inactive: 'Suspended',
   memberCount_one: '{{count}} member',

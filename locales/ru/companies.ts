@@ -6,8 +6,6 @@ export const companies = {
   emptyMessage: 'Добавьте компанию и передайте её код сотрудникам.',
   noMatches: 'Ничего не найдено',
   noMatchesMessage: 'Проверьте запрос или сократите его.',
-  chooseTitle: 'Выберите компанию',
-  chooseMessage: 'Здесь появятся её код, лимит, сотрудники и выписка.',
   active: 'Активна',
   inactive: 'Приостановлена',
   memberCount_one: '{{count}} сотрудник',
