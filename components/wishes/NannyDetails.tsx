@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ContactNameField, ContactPhoneField } from '@/components/core/ContactFields';
@@ -15,10 +16,12 @@ interface NannyDetailsProps {
   wish: WishOf<'nanny'>;
   childCount: number;
   errors: FieldErrors;
+  /** Shown under the children's ages. */
+  seatAdvice: ReactNode;
   onChange: (wish: WishOf<'nanny'>) => void;
 }
 
-export function NannyDetails({ wish, childCount, errors, onChange }: NannyDetailsProps) {
+export function NannyDetails({ wish, childCount, errors, seatAdvice, onChange }: NannyDetailsProps) {
   const { t } = useTranslation();
   const { getFieldErrorText } = useErrorText();
   const children = Array.from(
@@ -63,6 +66,7 @@ export function NannyDetails({ wish, childCount, errors, onChange }: NannyDetail
           />
         </Row>
       ))}
+      {seatAdvice}
       <ContactNameField
         label={t('wishes.nanny.guardianName')}
         value={wish.guardianName ?? ''}

@@ -14,6 +14,7 @@ import { ChildSeatDetails } from './ChildSeatDetails';
 import { NannyDetails } from './NannyDetails';
 import { PetDetails } from './PetDetails';
 import { PreferredDriverDetails } from './PreferredDriverDetails';
+import { SeatAdviceBanner } from './SeatAdviceBanner';
 import { ELDERLY_HELP_OPTIONS } from './use-wish-text';
 
 interface WishDetailsProps {
@@ -43,6 +44,7 @@ export function WishDetails({ code, form, errors, pastDrivers, onChange }: WishD
           wish={form.nanny}
           childCount={form.seatCategories.length}
           errors={errors}
+          seatAdvice={<SeatAdviceBanner form={form} onChange={onChange} />}
           onChange={(nanny) => onChange({ nanny })}
         />
       );

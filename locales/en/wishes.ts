@@ -25,6 +25,8 @@ export const wishes = {
     count: 'Seats',
     category: 'Seat category',
     numbered: 'Seat {{number}}',
+    advice: 'A child aged {{age}} usually needs a category\u00A0{{category}} seat ({{weight}}).',
+    applyAdvice: 'Choose category\u00A0{{category}}',
     guide: 'Choosing a category',
     weight: { '0+': 'up to 13\u00A0kg', '1': '9–18\u00A0kg', '2': '15–25\u00A0kg', '3': '22–36\u00A0kg' },
     age: { '0+': 'up to 1 year', '1': '1–4 years', '2': '3–7 years', '3': '6–12 years' },
