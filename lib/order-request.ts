@@ -64,7 +64,7 @@ function toRequestInput(draft: OrderDraft, paymentMethod: PaymentMethod | undefi
     note: draft.note,
     delivery: isDelivery ? draft.delivery : null,
     rider: isDelivery ? null : draft.rider,
-    transferNumber: (getTransferKind(draft) && draft.transferNumber.trim()) || null,
+    transferNumber: (getTransferKind(draft) && draft.transferNumber.trim().toUpperCase()) || null,
     costCenter: (paymentMethod?.kind === 'corporate' && draft.costCenter.trim()) || null,
   };
 }

@@ -13,9 +13,9 @@ export function getEntranceText(entrance: string, t: TFunction): string {
   return /^\d+\S?$/.test(entrance) ? t('map.entranceNumber', { entrance }) : entrance;
 }
 
-/** The label, with a no-break space before a short last word such as a house number or a terminal letter. */
-export function getPlaceTitle({ label }: PlaceText): string {
-  return label.replace(/ (\S{1,3})$/, '\u00A0$1');
+/** The capitalized label, with a no-break space before a short last word such as a house number. */
+export function getPlaceTitle({ label }: Pick<PlaceText, 'label'>): string {
+  return label.charAt(0).toUpperCase() + label.slice(1).replace(/ (\S{1,3})$/, '\u00A0$1');
 }
 
 /** The parts of the address that the label does not already show, and the entrance. */

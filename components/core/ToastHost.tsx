@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii, shadows, space, tones } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { hideToast, registerToastHost, useToastStore, type Toast } from '@/store/toast';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
@@ -10,11 +11,14 @@ import { TONE_ICONS } from './tone-icons';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4500;
+const FOOTER_CLEARANCE = 120;
 const ROOT_HOST_ID = 'root';
 
 /** Draws the toast from `showToast`. The root layout mounts one, and each modal mounts its own. */
 export function ToastHost({ hostId = ROOT_HOST_ID }: { hostId?: string }) {
   const insets = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width >= layout.wideBreakpoint;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
   useEffect(() => registerToastHost(hostId), [hostId]);
@@ -25,13 +29,18 @@ export function ToastHost({ hostId = ROOT_HOST_ID }: { hostId?: string }) {
   }, [toast]);
 
   if (!toast) return null;
+
+  // Neither placement covers the header or the footer. On a phone, a pressable toast stays out of the thumb's way.
+  const isAtTop = isKeyboardVisible || (!isWide && toast.onPress !== undefined);
+  const placement = isAtTop
+    ? { top: insets.top + layout.headerHeight }
+    : { bottom: insets.bottom + FOOTER_CLEARANCE };
   return (
     <FadeIn
       key={toast.message}
       role="alert"
-      distance={-space.lg}
-      // Below the header, so that the title and the back button stay usable.
-      style={[styles.host, { top: insets.top + layout.headerHeight }]}
+      distance={isAtTop ? -space.lg : space.lg}
+      style={[styles.host, placement]}
     >
       {/* A press navigates, which from a modal would open the screen underneath it. */}
       <ToastCard {...toast} onPress={hostId === ROOT_HOST_ID ? toast.onPress : undefined} />

@@ -49,7 +49,7 @@ export const DriverTripCard = memo(function DriverTripCard({ trip }: { trip: Dri
           {t('driver.orderNumber', { number: order.number })} · {t(`catalog.class.${order.class}`)}
         </Text>
       </Column>
-      <RouteSummary isCompact origin={order.originPlace} destination={order.destPlace} />
+      <RouteSummary origin={order.originPlace} destination={order.destPlace} />
       {(wishCodes.length > 0 || hasChanges || unreadCount > 0) && (
         <Row wrap gap="xs">
           {unreadCount > 0 && (

@@ -30,7 +30,8 @@ export function NextStopCard({ trip }: { trip: DriverTrip }) {
     [fix, id],
   );
   const isPickup = isBeforeBoarding(state);
-  const isDriving = state !== 'arrived';
+  // Waiting starts only at the pickup, so a driver who reported the arrival early still gets directions.
+  const isDriving = state !== 'arrived' || trip.waitingStartedAt === null;
   const subtitle = getPlaceSubtitle(stop, t);
 
   async function handleNavigate() {

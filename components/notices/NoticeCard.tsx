@@ -8,8 +8,7 @@ import { Text } from '@/components/core/Text';
 import { colors } from '@/constants/theme';
 import type { Notice } from '@/domain/contracts/notices';
 import { useFormat } from '@/hooks/use-format';
-import { preventPhoneWrapping } from '@/lib/phone-text';
-import { NOTICE_STYLES, openNotice } from './notice-display';
+import { formatNoticeBody, NOTICE_STYLES, openNotice } from './notice-display';
 
 export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice 
         <Column fill gap="xs">
           <Text variant="bodyStrong">{notice.title}</Text>
           <Text variant="caption" color={colors.inkSecondary}>
-            {preventPhoneWrapping(notice.body)}
+            {formatNoticeBody(notice.body)}
           </Text>
           <Row justify="space-between" gap="sm" wrap>
             <Text variant="caption" color={colors.inkMuted}>

@@ -39,6 +39,11 @@ export const NOTICE_STYLES: Record<NoticeKind, { icon: IconName; tone: Tone }> =
   rental_closed: { icon: 'key', tone: 'neutral' },
 };
 
+/** The server's text has plain spaces, because it is also sent by SMS. */
+export function formatNoticeBody(body: string): string {
+  return preventPhoneWrapping(body).replace(/(№|No\.) (?=\d)/g, '$1\u00A0');
+}
+
 function getNoticeHref({ orderId, routeRequestId }: PushMessage): Href {
   const role = useSession.getState().profile?.role;
   // A driver's notice may be about a trip that they no longer have.
@@ -59,5 +64,5 @@ export function openNotice(notice: PushMessage): void {
 export function showNoticeToast(notice: PushMessage): void {
   const tone = notice.kind && NOTICE_STYLES[notice.kind].tone;
   const toastTone = tone === 'success' || tone === 'danger' ? tone : 'info';
-  showToast(`${notice.title}. ${preventPhoneWrapping(notice.body)}`, toastTone, () => openNotice(notice));
+  showToast(`${notice.title}. ${formatNoticeBody(notice.body)}`, toastTone, () => openNotice(notice));
 }

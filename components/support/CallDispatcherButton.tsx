@@ -26,7 +26,15 @@ export function CallDispatcherButton({ variant = 'secondary', size, style }: Cal
   const props = { label: t('common.callDispatcher'), onPress: () => void callPhone(supportPhone), style };
   if (variant === 'floating' && width / fontScale >= MIN_LABELED_WINDOW_WIDTH) {
     return (
-      <Button {...props} icon="headset" variant="secondary" size="small" style={[styles.floating, style]} />
+      <Button
+        {...props}
+        label={t('common.callDispatcherShort')}
+        accessibilityLabel={props.label}
+        icon="call"
+        variant="secondary"
+        size="small"
+        style={[styles.floating, style]}
+      />
     );
   }
   if (variant === 'icon' || variant === 'floating') {
@@ -37,7 +45,7 @@ export function CallDispatcherButton({ variant = 'secondary', size, style }: Cal
 
 const styles = StyleSheet.create({
   floating: {
-    maxWidth: 152,
+    maxWidth: 160,
     paddingHorizontal: space.md,
     paddingVertical: 0,
     backgroundColor: colors.panel,

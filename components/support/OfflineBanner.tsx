@@ -26,7 +26,11 @@ export function OfflineBanner() {
     <View role="status" testID="offline-banner" style={[styles.banner, { paddingTop: insets.top }]}>
       <Row style={styles.content}>
         <Icon name="cloud-offline" color={colors.amber} />
-        <Text variant="captionStrong" color={colors.amber} style={styles.message}>
+        <Text
+          variant="captionStrong"
+          color={colors.amber}
+          style={isDispatcher ? styles.centeredMessage : styles.message}
+        >
           {message}
         </Text>
         {supportPhone && !isDispatcher ? (
@@ -48,8 +52,10 @@ const styles = StyleSheet.create({
     maxWidth: layout.columnWidth,
     minHeight: layout.controlHeight,
     alignSelf: 'center',
+    justifyContent: 'center',
     paddingHorizontal: layout.margin,
     paddingVertical: space.xs,
   },
   message: { flex: 1 },
+  centeredMessage: { flexShrink: 1 },
 });

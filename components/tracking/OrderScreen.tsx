@@ -31,6 +31,8 @@ function OrderDetails({ order }: { order: Order }) {
   const [isChangingPayment, setIsChangingPayment] = useState(false);
   const onlyTrip = order.trips.length === 1 ? order.trips[0] : undefined;
   const isOpen = isOrderOpen(order.state);
+  // Up to 20 identical cards without a driver would push the route, the price and Cancel out of reach.
+  const isCarListLast = !onlyTrip && order.trips.every((trip) => !trip.driver);
   const openPaymentSheet = () => setIsChangingPayment(true);
   const priceSection = <PriceSection order={order} onChangePayment={openPaymentSheet} />;
 
@@ -53,11 +55,12 @@ function OrderDetails({ order }: { order: Order }) {
           {onlyTrip?.state === 'done' && <TripRating order={order} trip={onlyTrip} />}
           {order.state === 'completed' && priceSection}
           {!isOpen && <ReorderButtons order={order} />}
-          <OrderCars order={order} {...selection} />
+          {!isCarListLast && <OrderCars order={order} {...selection} />}
           {isOpen && <OpenOrderActions order={order} />}
           <OrderFacts order={order} />
           <WishesSection order={order} />
           {isOpen && priceSection}
+          {isCarListLast && <OrderCars order={order} {...selection} />}
           {onlyTrip && (
             <Section title={t('tracking.timeline')}>
               <Card>

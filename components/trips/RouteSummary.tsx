@@ -13,7 +13,7 @@ const DOT_OFFSET = (textStyles.body.lineHeight - PLACE_DOT_SIZE) / 2;
 interface RouteSummaryProps {
   origin: PlaceInput;
   destination: PlaceInput;
-  /** Shows only the labels, for a list row. */
+  /** Shows only the labels. A label such as "Home" identifies the place to its booker alone. */
   isCompact?: boolean;
 }
 

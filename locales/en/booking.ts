@@ -78,7 +78,7 @@ export const booking = {
     title: 'Payment',
     cash: 'Personal trip',
     card: 'Personal trip, terminal in the car',
-    corporate: 'Business trip, corporate account',
+    corporate: 'Business trip',
     inactive: 'Corporate account suspended',
     overLimit: 'Only {{remaining}} of the company’s monthly limit is left — choose another payment',
     companyPays: 'Company pays',

@@ -13,6 +13,7 @@ export const common = {
   minutes: '{{value}}\u00A0min',
   hours: '{{value}}\u00A0h',
   callDispatcher: 'Call dispatcher',
+  callDispatcherShort: 'Call dispatcher',
   call: 'Call',
   dialManually: 'Dial {{phone}}',
   offline: 'No connection — call the dispatcher',

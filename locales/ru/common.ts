@@ -13,6 +13,7 @@ export const common = {
   minutes: '{{value}}\u00A0мин',
   hours: '{{value}}\u00A0ч',
   callDispatcher: 'Позвонить диспетчеру',
+  callDispatcherShort: 'Диспетчер',
   call: 'Позвонить',
   dialManually: 'Наберите номер {{phone}}',
   offline: 'Нет связи — позвоните диспетчеру',

@@ -37,7 +37,7 @@ function CallerOrderCard({ order }: { order: Order }) {
           ])}
         </Text>
       </Column>
-      <RouteSummary isCompact origin={order.originPlace} destination={order.destPlace} />
+      <RouteSummary origin={order.originPlace} destination={order.destPlace} />
       {order.trips
         .filter((trip) => trip.driver && isTripOpen(trip.state))
         .map((trip) => (

@@ -11,14 +11,11 @@ import { isTripOpen } from '@/domain/trip-state';
 import { useDispatchOrder } from '@/hooks/dispatch-orders';
 import { useDrivers } from '@/hooks/fleet';
 import { FleetLegend, FreeDriverCard } from './FleetMapOverlays';
+import { useFleetFocus } from './use-fleet-focus';
 
 /** An idle driver reports once a minute, so their position stays current for longer. */
 const IDLE_POSITION_MAX_AGE_MS = 3 * MINUTE_MS;
 const LEGEND_HEIGHT = 48;
-const RING_ROAD_CORNERS = [
-  { lat: 55.57, lng: 37.36 },
-  { lat: 55.92, lng: 37.85 },
-];
 
 interface FleetMapProps {
   orderId?: string;
@@ -52,6 +49,7 @@ export function FleetMap({ orderId, isPreview = false, onSelectOrder }: FleetMap
   const [freeDriverId, setFreeDriverId] = useState<string | null>(null);
   const freeDriver = drivers.find((driver) => driver.id === freeDriverId && !driver.activeTrip);
   const cars = drivers.flatMap((driver) => toFleetCar(driver, order) ?? []);
+  const fleetFocus = useFleetFocus(cars);
   const orderCars = cars.filter((car) => car.label !== undefined);
 
   function selectCar(driverId: string) {
@@ -70,7 +68,7 @@ export function FleetMap({ orderId, isPreview = false, onSelectOrder }: FleetMap
         routePath={order?.routePath}
         cars={isPreview ? orderCars : cars}
         selectedCarId={freeDriver?.id ?? (orderCars.length === 1 ? orderCars[0]?.id : null)}
-        focus={order ? [order.originPlace, order.destPlace, ...orderCars] : RING_ROAD_CORNERS}
+        focus={order ? [order.originPlace, order.destPlace, ...orderCars] : fleetFocus}
         focusKey={orderId}
         padding={isPreview ? undefined : { top: LEGEND_HEIGHT }}
         onSelectCar={selectCar}
