@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { IDS } from '@/test/fakes/fixtures';
 import { renderConsole } from './support/console';
+import { advanceTime } from './support/render-app';
 
 const RECORD = { id: '00000000-0000-4000-8000-000000000010', createdAt: '2026-01-10T09:00:00.000Z' };
 const AUTHOR = { profileId: IDS.passenger, passengerName: 'Анна Смирнова', passengerPhone: '+79161234567' };
@@ -15,11 +16,14 @@ const COMPANY = {
   memberCount: 1,
 };
 
-test('a statement counts booked rides against the limit', async () => {
-  await renderConsole('/dispatch/companies', {
-    'GET /dispatch/companies': { items: [COMPANY], next: null },
-    'GET /dispatch/companies/:id': COMPANY,
-    'GET /dispatch/companies/:id/statements/:month': {
+const OTHER_COMPANY = { ...COMPANY, id: '00000000-0000-4000-8000-000000000011', name: 'Yauza' };
+const STATEMENT_ROUTE = 'GET /dispatch/companies/:id/statements/:month';
+
+function renderCompanies() {
+  return renderConsole('/dispatch/companies', {
+    'GET /dispatch/companies': { items: [COMPANY, OTHER_COMPANY], next: null },
+    'GET /dispatch/companies/:id': ({ params }) => (params.id === COMPANY.id ? COMPANY : OTHER_COMPANY),
+    [STATEMENT_ROUTE]: {
       items: [],
       next: null,
       month: '2026-01',
@@ -29,9 +33,27 @@ test('a statement counts booked rides against the limit', async () => {
       monthlyLimit: 900,
     },
   });
+}
+
+test('a statement counts booked rides against the limit', async () => {
+  await renderCompanies();
   fireEvent.press(await screen.findByText('Volga'));
 
   expect(await screen.findByText('50 ₽ over the 900 ₽ limit')).toBeOnTheScreen();
+});
+
+test('the chosen month stays from one company to the next', async () => {
+  const { api } = await renderCompanies();
+  fireEvent.press(await screen.findByText('Volga'));
+  fireEvent.press(await screen.findByLabelText('Previous month'));
+  await advanceTime(0);
+  const { month } = api.listRequests(STATEMENT_ROUTE)[1].params;
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByText('Yauza'));
+  await screen.findByTestId('statement-totals');
+
+  expect(api.listRequests(STATEMENT_ROUTE).at(-1)?.params).toEqual({ id: OTHER_COMPANY.id, month });
 });
 
 test('a contacted rental can only be closed', async () => {

@@ -3,6 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { DAY_MS } from '@/domain/moscow-time';
 import { buildDriver, buildDriverTrip, buildWish } from '@/test/fakes/fixtures';
+import { buildPlace } from '@/test/fakes/order-draft';
+import { PLACES } from '@/test/server/support/places';
 import { pressNextAction, renderDriverTrip } from './support/driver-app';
 import { advanceTime, renderApp } from './support/render-app';
 
@@ -169,4 +171,26 @@ test.each([
   await renderDriverTrip(buildDriverTrip({ state: 'done' }, { paymentKind }));
 
   expect(screen.getByTestId('collect-card')).toHaveTextContent(expectedText);
+});
+
+test('the list shows the address of a pickup that the passenger calls Home', async () => {
+  const trip = buildDriverTrip({}, { originPlace: buildPlace({ ...PLACES.tverskaya, label: 'Home' }) });
+  await renderApp('/driver', { role: 'driver', routes: { 'GET /driver/trips': [trip] } });
+
+  expect(await screen.findByText(PLACES.tverskaya.address)).toBeOnTheScreen();
+});
+
+test('the shift switch does not read "On shift" while it is off', async () => {
+  await renderApp('/driver', {
+    role: 'driver',
+    routes: { 'GET /driver/me': buildDriver({ isOnShift: false }) },
+  });
+
+  expect(await screen.findByText('Go on shift')).toBeOnTheScreen();
+});
+
+test('a driver who reported the arrival far from the pickup can still open the navigator', async () => {
+  await renderDriverTrip(buildDriverTrip({ state: 'arrived', waitingStartedAt: null }));
+
+  expect(screen.getByText('Open in sat nav')).toBeOnTheScreen();
 });

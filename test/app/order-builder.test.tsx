@@ -173,3 +173,44 @@ test('an airport pickup suggests the sign', async () => {
 
   expect(screen.getByLabelText('Text on the sign')).toBeOnTheScreen();
 });
+
+test.each([
+  ['12', 12],
+  ['25', 20],
+  ['', 1],
+])('a car count typed as "%s" orders %i', async (text, carCount) => {
+  const { api } = await renderBuilder();
+  fireEvent.changeText(screen.getByDisplayValue('1'), text);
+  await pressSubmit();
+
+  expect(api.listRequests('POST /orders')[0]?.body).toMatchObject({ carCount });
+});
+
+test('a flight number is sent in capitals', async () => {
+  const { api } = await renderBuilder({
+    origin: buildPlace(PLACES.sheremetyevo),
+    destination: buildPlace(PLACES.tverskaya),
+    transferNumber: 'su 2131',
+  });
+  await pressSubmit();
+
+  expect(api.listRequests('POST /orders')[0]?.body).toMatchObject({ transferNumber: 'SU 2131' });
+});
+
+test('a seat that does not suit the child’s age is corrected with one tap', async () => {
+  const { api } = await renderBuilder({
+    wishes: [
+      { code: 'child_seat', seatCategory: '1', quantity: 1 },
+      { code: 'nanny', children: [{ name: 'Маша', age: 8 }] },
+    ],
+  });
+  pressText('Edit wishes');
+  pressText('Choose category 3');
+  pressText('Save');
+  await advanceTime(0);
+  await pressSubmit();
+
+  expect(api.listRequests('POST /orders')[0]?.body).toMatchObject({
+    wishes: [{ seatCategory: '3' }, { code: 'nanny' }],
+  });
+});

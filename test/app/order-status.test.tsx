@@ -156,3 +156,20 @@ test('an open tracking page stops showing the ride when its link expires', async
 
   expect(screen.getByText('This link has expired')).toBeOnTheScreen();
 });
+
+test('a multi-car order counts its cars by state', async () => {
+  const trips = (['arrived', 'en_route', 'en_route'] as const).map((state, index) =>
+    buildTrip({ id: `trip-${index}`, carNumber: index + 1, state }),
+  );
+  await renderOrder({}, { carCount: 3, trips });
+
+  expect(screen.getByTestId('status-hero')).toHaveTextContent(/2 on the way.*1 at the pickup/);
+});
+
+test('a cancelled order offers no return trip', async () => {
+  await renderOrder({ state: 'cancelled' }, { state: 'cancelled' });
+  const t = createTranslator('en');
+
+  expect(screen.getByText(t('trips.repeat'))).toBeOnTheScreen();
+  expect(screen.queryByText(t('trips.returnTrip'))).toBeNull();
+});
