@@ -7,7 +7,7 @@ import { buildIdempotencyHeaders, buildPageRequest, buildRequestFor } from './fi
 const createFavorite = ({ api }) => api.request('POST /places', { body: PLACES.tverskaya });
 
 /** For a route that reads the caller's own history: a finished trip is what it could leak to others. */
-const afterTrip = (request) => (fixture) => fixture.createTrip('done').then(() => request);
+const prepareHistoryRequest = (request) => (fixture) => fixture.createTrip('done').then(() => request);
 
 async function buildSignIn({ server }) {
   const phone = generatePhone();
@@ -29,10 +29,13 @@ export const ACCOUNT_ROUTES = {
   'PATCH /me': [ANY_USER, () => ({ body: { name: 'Олег', language: 'en', pushToken: 'token' } })],
   'GET /me/deletion': [ANY_PASSENGER],
   'DELETE /me': [ANY_PASSENGER],
-  'GET /me/recent-places': [ANY_PASSENGER, afterTrip({})],
-  'GET /me/drivers': [ANY_PASSENGER, afterTrip({})],
-  'GET /orders': [ANY_PASSENGER, afterTrip(buildPageRequest({ scope: 'past', purpose: 'personal' }))],
-  'GET /notices': [ANY_USER, afterTrip(buildPageRequest())],
+  'GET /me/recent-places': [ANY_PASSENGER, prepareHistoryRequest({})],
+  'GET /me/drivers': [ANY_PASSENGER, prepareHistoryRequest({})],
+  'GET /orders': [
+    ANY_PASSENGER,
+    prepareHistoryRequest(buildPageRequest({ scope: 'past', purpose: 'personal' })),
+  ],
+  'GET /notices': [ANY_USER, prepareHistoryRequest(buildPageRequest())],
   'GET /notices/unread': [ANY_USER],
   'POST /notices/read': [ANY_USER, () => ({ body: { lastId: 1 } })],
   'POST /feedback': [ANY_PASSENGER, () => ({ body: { stars: 4, comment: 'Удобно' } })],

@@ -6,7 +6,7 @@ import { requestRental } from '../support/rentals';
 import { createDispatcher } from '../support/users';
 import { DISPATCHER } from './access-rules';
 import { buildPageRequest, buildPerson, buildRequestFor } from './fixture';
-import { buildOrderRequest, onOrder, onTrip } from './ride-routes';
+import { buildOrderRequest, prepareOrderRequest, prepareTripRequest } from './ride-routes';
 
 const CANCELLATION = { reason: 'other', comment: 'Перекрыта дорога' };
 const CAR = { class: 'vip', car: 'Aurus Senat', plate: 'А001АА77', childSeats: { 1: 1 }, acceptsPets: true };
@@ -20,7 +20,7 @@ const TARIFF = {
 };
 
 const buildStaffUpdate = () => ({ ...buildPerson(), isBlocked: false });
-const onNewRoute =
+const prepareNewRouteRequest =
   (body) =>
   ({ passenger }) =>
     buildRequestFor(requestRoute(passenger), body);
@@ -33,21 +33,21 @@ async function buildStatementParams({ createCompany, createTrip }) {
 
 const REQUEST_BUILDERS = {
   'GET /dispatch/orders': () => buildPageRequest({ state: 'all', q: 'Лебедева' }),
-  'GET /dispatch/orders/:id': onOrder(),
+  'GET /dispatch/orders/:id': prepareOrderRequest(),
   'PATCH /dispatch/orders/:id': async ({ server, createTrip }) => {
     const scheduledAt = server.clock.getInstantAfter({ hours: 5 });
     return buildRequestFor((await createTrip()).order, { scheduledAt, destPlace: PLACES.arbat, price: 5000 });
   },
   'POST /dispatch/orders/:id/approve': ({ passenger }) =>
     buildRequestFor(createOrder(passenger, { carCount: 6 }), { price: 5000 }),
-  'POST /dispatch/orders/:id/cancel': onOrder(CANCELLATION),
+  'POST /dispatch/orders/:id/cancel': prepareOrderRequest(CANCELLATION),
   'POST /dispatch/orders/:id/fill': ({ passenger }) =>
     buildRequestFor(createOrder(passenger, { class: 'minivan' })),
   'GET /dispatch/trips/:id/drivers': async ({ createTrip }) => ({
     ...(await buildRequestFor(createTrip())),
     query: { q: 'Волков' },
   }),
-  'GET /dispatch/trips/:id/nannies': onTrip('assigned'),
+  'GET /dispatch/trips/:id/nannies': prepareTripRequest('assigned'),
   'POST /dispatch/trips/:id/assign': async ({ passenger, driver }) => {
     const { trips, wishes } = await createOrder(passenger, { wishes: [{ code: 'pet' }] });
     return buildRequestFor(trips[0], {
@@ -58,9 +58,9 @@ const REQUEST_BUILDERS = {
   },
   'POST /dispatch/trips/:id/nanny': async ({ createTrip, createNanny }) =>
     buildRequestFor(await createTrip(), { nannyId: (await createNanny()).id }),
-  'POST /dispatch/trips/:id/cancel': onTrip('assigned', CANCELLATION),
-  'POST /dispatch/trips/:id/handover': onTrip('on_trip', { outcome: 'nobody_came', delayMs: 0 }),
-  'POST /dispatch/trips/:id/close': onTrip('en_route', { comment: 'Сел телефон' }),
+  'POST /dispatch/trips/:id/cancel': prepareTripRequest('assigned', CANCELLATION),
+  'POST /dispatch/trips/:id/handover': prepareTripRequest('on_trip', { outcome: 'nobody_came', delayMs: 0 }),
+  'POST /dispatch/trips/:id/close': prepareTripRequest('en_route', { comment: 'Сел телефон' }),
   'POST /dispatch/trips/:id/fare-corrections': async ({ createTrip }) => {
     const trip = await createTrip('done');
     return buildRequestFor(trip, {
@@ -94,14 +94,14 @@ const REQUEST_BUILDERS = {
   'PUT /dispatch/auto-assign': () => ({ body: { enabled: true, delaySeconds: 60 } }),
 
   'GET /dispatch/route-requests': () => buildPageRequest({ state: 'new' }),
-  'GET /dispatch/route-requests/:id/drivers': onNewRoute(),
+  'GET /dispatch/route-requests/:id/drivers': prepareNewRouteRequest(),
   'POST /dispatch/route-requests/:id/activate': ({ passenger, driver }) =>
     buildRequestFor(requestRoute(passenger, { weekdays: [1] }), {
       driverId: driver.id,
       nannyId: null,
       price: 5000,
     }),
-  'POST /dispatch/route-requests/:id/decline': onNewRoute({ reason: 'Нет машин' }),
+  'POST /dispatch/route-requests/:id/decline': prepareNewRouteRequest({ reason: 'Нет машин' }),
 
   'GET /dispatch/companies': () => buildPageRequest({ q: 'Вектор' }),
   'POST /dispatch/companies': () => ({ body: { name: 'ООО «Вектор»', monthlyLimit: 100_000 } }),

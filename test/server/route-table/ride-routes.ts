@@ -23,19 +23,19 @@ const WISHES = [
   { code: 'preferred_driver', driverId: null },
 ];
 
-export const onOrder =
+export const prepareOrderRequest =
   (body) =>
   ({ passenger }) =>
     buildRequestFor(createOrder(passenger), body);
-export const onTrip =
+export const prepareTripRequest =
   (state, body) =>
   ({ createTrip }) =>
     buildRequestFor(createTrip(state), body);
-const onActiveRoute =
+const prepareActiveRouteRequest =
   (body) =>
   ({ createActiveRoute }) =>
     buildRequestFor(createActiveRoute(), body);
-const withOpenTrip = ({ createTrip }) => createTrip().then(() => ({}));
+const prepareOpenTrip = ({ createTrip }) => createTrip().then(() => ({}));
 
 const buildRideDetails = () => ({
   wishes: WISHES,
@@ -76,16 +76,16 @@ export const RIDE_ROUTES = {
   ],
   // This request and the route request name the passenger's payment method.
   'POST /orders': [OWNER, buildOrderRequest],
-  'GET /orders/:id': [OWNER_OR_DISPATCHER, onOrder()],
-  'PUT /orders/:id/wishes': [OWNER_OR_DISPATCHER, onOrder({ wishes: WISHES })],
+  'GET /orders/:id': [OWNER_OR_DISPATCHER, prepareOrderRequest()],
+  'PUT /orders/:id/wishes': [OWNER_OR_DISPATCHER, prepareOrderRequest({ wishes: WISHES })],
   'PUT /orders/:id/payment': [
     OWNER_OR_DISPATCHER,
     async ({ passenger, createCard }) =>
       buildRequestFor(createOrder(passenger), { paymentMethodId: (await createCard()).id }),
   ],
-  'POST /orders/:id/cancel': [OWNER, onOrder()],
-  'POST /trips/:id/cancel': [OWNER_OR_DISPATCHER, onTrip('assigned')],
-  'PUT /trips/:id/feedback': [OWNER, onTrip('done', { stars: 4, comment: 'Спасибо' })],
+  'POST /orders/:id/cancel': [OWNER, prepareOrderRequest()],
+  'POST /trips/:id/cancel': [OWNER_OR_DISPATCHER, prepareTripRequest('assigned')],
+  'PUT /trips/:id/feedback': [OWNER, prepareTripRequest('done', { stars: 4, comment: 'Спасибо' })],
   'GET /tracking/:token': [
     PUBLIC,
     async ({ passenger }) => {
@@ -96,8 +96,8 @@ export const RIDE_ROUTES = {
 
   'GET /driver/me': [ANY_DRIVER],
   'PUT /driver/shift': [ANY_DRIVER, () => ({ body: { isOnShift: true } })],
-  'GET /driver/trips': [ANY_DRIVER, withOpenTrip],
-  'POST /trips/:id/seen': [TRIP_DRIVER, onTrip('assigned')],
+  'GET /driver/trips': [ANY_DRIVER, prepareOpenTrip],
+  'POST /trips/:id/seen': [TRIP_DRIVER, prepareTripRequest('assigned')],
   'POST /trips/:id/checklist': [
     TRIP_DRIVER,
     async ({ createTrip }) => {
@@ -107,11 +107,11 @@ export const RIDE_ROUTES = {
   ],
   'POST /trips/:id/state': [
     TRIP_DRIVER,
-    onTrip('en_route', { state: 'arrived', delayMs: 0, position: { lat: 55.75, lng: 37.61 } }),
+    prepareTripRequest('en_route', { state: 'arrived', delayMs: 0, position: { lat: 55.75, lng: 37.61 } }),
   ],
   'POST /trips/:id/handover': [
     TRIP_DRIVER,
-    onTrip('on_trip', { outcome: 'handed_over', recipientName: 'Ирина', delayMs: 0 }),
+    prepareTripRequest('on_trip', { outcome: 'handed_over', recipientName: 'Ирина', delayMs: 0 }),
   ],
   'POST /driver/location': [TRIP_DRIVER, buildLocationRequest],
   'EVENT driver:location': [TRIP_DRIVER, buildLocationRequest],
@@ -122,20 +122,23 @@ export const RIDE_ROUTES = {
       body: { tripId: (await createTrip()).id, body: 'Выхожу', clientId: 'first' },
     }),
   ],
-  'GET /trips/:id/chat': [TRIP_PARTICIPANT_OR_DISPATCHER, onTrip('assigned')],
+  'GET /trips/:id/chat': [TRIP_PARTICIPANT_OR_DISPATCHER, prepareTripRequest('assigned')],
   'GET /trips/:id/messages': [
     TRIP_PARTICIPANT_OR_DISPATCHER,
     async ({ createTrip }) => ({ ...(await buildRequestFor(createTrip())), ...buildPageRequest() }),
   ],
-  'POST /trips/:id/messages/read': [TRIP_PARTICIPANT, onTrip('assigned', { sequence: 1_000_000 })],
-  'GET /messages/unread': [ANY_PASSENGER_OR_DRIVER, withOpenTrip],
+  'POST /trips/:id/messages/read': [
+    TRIP_PARTICIPANT,
+    prepareTripRequest('assigned', { sequence: 1_000_000 }),
+  ],
+  'GET /messages/unread': [ANY_PASSENGER_OR_DRIVER, prepareOpenTrip],
 
   'POST /route-requests': [OWNER, buildRouteRequest],
   'GET /route-requests': [
     ANY_PASSENGER,
     ({ passenger }) => requestRoute(passenger).then(() => buildPageRequest()),
   ],
-  'GET /route-requests/:id': [OWNER_OR_DISPATCHER, onActiveRoute()],
+  'GET /route-requests/:id': [OWNER_OR_DISPATCHER, prepareActiveRouteRequest()],
   'PUT /route-requests/:id/rides/:date': [
     OWNER_OR_DISPATCHER,
     async ({ createActiveRoute }) => {
@@ -145,11 +148,11 @@ export const RIDE_ROUTES = {
   ],
   'PUT /route-requests/:id/pause': [
     OWNER_OR_DISPATCHER,
-    onActiveRoute({ pause: { startDate: '2099-01-01', endDate: '2099-01-10' } }),
+    prepareActiveRouteRequest({ pause: { startDate: '2099-01-01', endDate: '2099-01-10' } }),
   ],
   'PUT /route-requests/:id/payment': [
     OWNER_OR_DISPATCHER,
     ({ passenger }) => buildRequestFor(requestRoute(passenger), { paymentMethodId: passenger.cashMethodId }),
   ],
-  'POST /route-requests/:id/end': [OWNER_OR_DISPATCHER, onActiveRoute()],
+  'POST /route-requests/:id/end': [OWNER_OR_DISPATCHER, prepareActiveRouteRequest()],
 };
