@@ -8,7 +8,7 @@ import { triggerCronJob } from './job-queue';
 import * as operations from './operations';
 import type { Simulation } from './population';
 
-const bookInHours = (hours: number) => ({
+const buildScheduleInHours = (hours: number) => ({
   scheduledAt: operations.getInstantInSeconds(hours * secondsInHour),
 });
 
@@ -18,7 +18,7 @@ export async function runCompanyRush(simulation: Simulation): Promise<void> {
   const company = await dispatchers[0].request('POST /dispatch/companies', {
     body: { name: 'ООО «Вектор»', monthlyLimit: 5200 },
   });
-  const schedule = bookInHours(48);
+  const schedule = buildScheduleInHours(48);
 
   const createEmployee = async () => {
     const passenger = await simulation.createPassenger();
@@ -54,7 +54,7 @@ export async function runDoubleBooking(
   const rides = await Promise.all(
     [3, 3, 6].map(async (hours) => ({
       ...(await operations.bookRide(simulation, passenger, {
-        ...bookInHours(hours),
+        ...buildScheduleInHours(hours),
         wishes: operations.NANNY_WISHES,
       })),
       driver: sharedDriver ?? (await simulation.createDriver()),
@@ -80,7 +80,7 @@ export async function runDoubleBooking(
 export async function runDriverBlocking(simulation: Simulation): Promise<void> {
   const { ledger, dispatchers } = simulation;
   const [passenger, driver] = [await simulation.createPassenger(), await simulation.createDriver()];
-  const { trip } = await operations.bookRide(simulation, passenger, bookInHours(5));
+  const { trip } = await operations.bookRide(simulation, passenger, buildScheduleInHours(5));
   await ledger.raceOperations(
     operations.assignDriver(simulation, dispatchers[0], trip, driver),
     dispatchers[1].request('PATCH /dispatch/drivers/:id', {
@@ -93,11 +93,11 @@ export async function runDriverBlocking(simulation: Simulation): Promise<void> {
 /** Two reminders fall due within seconds: one as booked, and one after dispatch brings its order forward. */
 export async function runReminders(simulation: Simulation): Promise<void> {
   const passenger = await simulation.createPassenger();
-  const bookJustOverAnHourAhead = () => ({ scheduledAt: operations.getInstantInSeconds(secondsInHour + 1) });
-  await operations.bookRide(simulation, passenger, bookJustOverAnHourAhead());
+  const buildReminderDueSchedule = () => ({ scheduledAt: operations.getInstantInSeconds(secondsInHour + 1) });
+  await operations.bookRide(simulation, passenger, buildReminderDueSchedule());
 
-  const { order } = await operations.bookRide(simulation, passenger, bookInHours(5));
-  const amendment = { params: { id: order.id }, body: bookJustOverAnHourAhead() };
+  const { order } = await operations.bookRide(simulation, passenger, buildScheduleInHours(5));
+  const amendment = { params: { id: order.id }, body: buildReminderDueSchedule() };
   await simulation.ledger.raceOperations(
     ...simulation.dispatchers.map((dispatcher) =>
       dispatcher.request('PATCH /dispatch/orders/:id', amendment),
@@ -109,7 +109,7 @@ export async function runReminders(simulation: Simulation): Promise<void> {
 export async function runRegularRoute(simulation: Simulation): Promise<void> {
   const { ledger, pool } = simulation;
   const [passenger, driver] = [await simulation.createPassenger(), await simulation.createDriver()];
-  const time = getMoscowTime(bookInHours(12).scheduledAt);
+  const time = getMoscowTime(buildScheduleInHours(12).scheduledAt);
   const input = {
     headers: { 'idempotency-key': randomUUID() },
     body: {

@@ -4,8 +4,6 @@ import { waitUntil } from './wait-until';
 
 const VALHALLA_RESPONSE = { trip: { summary: { length: 12.3, time: 1500 }, legs: [{ shape: '??' }] } };
 
-export type GatewayStub = Awaited<ReturnType<typeof startGatewayStub>>;
-
 /** Serves an SMS gateway at `/sms` and a Valhalla router at `/route`. */
 export async function startGatewayStub() {
   const messages: { phone: string | null; text: string | null }[] = [];

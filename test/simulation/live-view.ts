@@ -1,5 +1,4 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ERROR_STATUSES } from '@/domain/errors';
 import type { ClientEventName, ServerEventName } from '@/domain/contracts/socket-events';
 import { ApiError, NO_RESPONSE_STATUS } from '@/lib/api-error';
 import { connectSocket, type TestSocket } from '@/test/server/support/sockets';
@@ -68,7 +67,7 @@ export function openLiveView(
       sendWithRetry(ledger, async () => {
         if (!connection?.socket.connected) throwNetworkError();
         const reply = await connection.send(name, payload).catch(throwNetworkError);
-        if (!reply.ok) throw new ApiError(ERROR_STATUSES[reply.error.code], reply.error);
+        if (!reply.ok) throw toApiError(reply.error);
         return reply;
       }),
     /** Reports a violation unless the view comes to match the database. */
