@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { FieldErrorCode } from '../errors';
+import { MAX_NAME_LENGTH, MAX_PHONE_TEXT_LENGTH } from '../limits';
 import { parseMoney } from '../money';
 import { normalizeAccountPhone, normalizePhone } from '../phone';
 
@@ -50,7 +51,7 @@ const UNPARSABLE_INSTANT = /[+-](1[6-9]|2\d):\d\d$|\.\d{10}/;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const nameSchema = createRequiredTextSchema(100);
+export const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH);
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'invalid_date' })
   .refine((text) => isInCurrentCentury(text) && !UNPARSABLE_INSTANT.test(text), 'invalid_date');
@@ -58,12 +59,12 @@ export const dateSchema = z.iso.date('invalid_date').refine(isInCurrentCentury, 
 export const okSchema = z.object({ ok: z.literal(true) });
 
 /** The phone of an account, in E.164 form. */
-export const accountPhoneSchema = createTextSchema(40).transform(
+export const accountPhoneSchema = createTextSchema(MAX_PHONE_TEXT_LENGTH).transform(
   createParseTransform(normalizeAccountPhone, 'invalid_phone'),
 );
 
 /** The phone of a rider, a recipient or whoever meets a child: any 10 to 15 digits. */
-export const contactPhoneSchema = createTextSchema(40).transform(
+export const contactPhoneSchema = createTextSchema(MAX_PHONE_TEXT_LENGTH).transform(
   createParseTransform(normalizePhone, 'phone_digit_count'),
 );
 
