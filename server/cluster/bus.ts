@@ -37,7 +37,7 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
   let hasDiscardedMessages = false;
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function deliver(topic: string, message: unknown, isLocal: boolean): void {
+  function deliverMessage(topic: string, message: unknown, isLocal: boolean): void {
     for (const listener of listenersByTopic.get(topic) ?? []) {
       try {
         listener(message as never, isLocal);
@@ -63,7 +63,7 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
 
   function publish(topic: string, message: unknown): void {
     sendToPeers(topic, message);
-    deliver(topic, message, true);
+    deliverMessage(topic, message, true);
   }
 
   function subscribe(topic: string, listener: Listener): void {
@@ -76,7 +76,7 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
     onPayload(frame) {
       const text = readFrame(frame);
       if (text === null) return;
-      for (const [topic, message] of JSON.parse(text) as Envelope[]) deliver(topic, message, false);
+      for (const [topic, message] of JSON.parse(text) as Envelope[]) deliverMessage(topic, message, false);
     },
     onPeerJoined() {
       // The peer was already listening, so it may rely on a message that was discarded a moment ago.
@@ -84,14 +84,14 @@ export async function connectClusterBus(databaseUrl: string, logger: Logger): Pr
       hasDiscardedMessages = false;
     },
     // The peer may have committed changes whose messages it never sent.
-    onPeerLost: () => deliver(CONNECTION_TOPIC, true, true),
+    onPeerLost: () => deliverMessage(CONNECTION_TOPIC, true, true),
     onConnectionChange(isConnected) {
       if (isConnected) {
         // The other servers missed this server's messages too.
         publish(CONNECTION_TOPIC, true);
       } else {
         readFrame = createFrameReader(serverId);
-        deliver(CONNECTION_TOPIC, false, true);
+        deliverMessage(CONNECTION_TOPIC, false, true);
       }
     },
   });

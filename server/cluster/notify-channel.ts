@@ -35,7 +35,7 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
     scheduleReconnect();
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const client = new pg.Client({
       connectionString: databaseUrl,
       application_name: 'kareta-bus',
@@ -60,7 +60,7 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
   function scheduleReconnect(): void {
     if (isClosed) return;
     reconnectTimer = setTimeout(() => {
-      pendingReconnect = connect().then(() => {
+      pendingReconnect = openConnection().then(() => {
         logger.info('Cluster bus reconnected');
         if (!isClosed) onConnectionChange(true);
       }, scheduleReconnect);
@@ -83,7 +83,7 @@ export async function openNotifyChannel(options: NotifyChannelOptions) {
     if (await peerTracker.detectLostPeer()) onPeerLost();
   }
 
-  await connect();
+  await openConnection();
   const heartbeatTimer = setInterval(() => void enqueueQuery(checkPeers), HEARTBEAT_INTERVAL_MS);
 
   return {
