@@ -4,6 +4,8 @@ export const MOSCOW_OFFSET_MINUTES = 180;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+/** A month as `YYYY-MM`. */
+export const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/;
 
 /** A Date or an ISO 8601 string with an offset. */
 export type Instant = Date | string;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { PlaceInput } from '@/domain/contracts/place';
-import { joinDetails } from './text';
+import { capitalizeText, joinDetails } from './text';
 
 type PlaceText = Pick<PlaceInput, 'label' | 'address' | 'entrance'>;
 
@@ -15,7 +15,7 @@ export function getEntranceText(entrance: string, t: TFunction): string {
 
 /** The capitalized label, with a no-break space before a short last word such as a house number. */
 export function getPlaceTitle({ label }: Pick<PlaceText, 'label'>): string {
-  return label.charAt(0).toUpperCase() + label.slice(1).replace(/ (\S{1,3})$/, '\u00A0$1');
+  return capitalizeText(label).replace(/ (\S{1,3})$/, '\u00A0$1');
 }
 
 /** The parts of the address that the label does not already show, and the entrance. */

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/core/Stack';
 import { Text } from '@/components/core/Text';
 import { useColumnCount } from '@/components/dispatch/use-column-count';
 import type { Company } from '@/domain/contracts/companies';
-import { addCalendarDays, getMoscowMonth, getMoscowMonthRange } from '@/domain/moscow-time';
+import { addCalendarDays, getMoscowMonth, getMoscowMonthRange, MONTH_PATTERN } from '@/domain/moscow-time';
 import { useDownloadStatement, useStatement } from '@/hooks/companies';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useFormat } from '@/hooks/use-format';
@@ -18,8 +18,6 @@ import { getServerNow } from '@/store/clock';
 import { showToast } from '@/store/toast';
 import { StatementRow } from './StatementRow';
 import { StatementTotals } from './StatementTotals';
-
-const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/;
 
 /** The month is kept in the URL, so that it stays chosen from one company to the next. */
 function selectMonth(month: string): void {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, layout, radii } from '@/constants/theme';
 import { fontFamilies, MAX_FONT_SCALE, textStyles } from '@/constants/typography';
+import { extractDigits } from '@/domain/phone';
 
 interface StepperInputProps {
   label: string;
@@ -17,7 +18,7 @@ export function StepperInput({ label, value, min, max, onChange }: StepperInputP
   if (erasedValue !== null && erasedValue !== value) setErasedValue(null);
 
   function handleChangeText(text: string) {
-    const typedValue = parseInt(text.replace(/\D/g, ''), 10);
+    const typedValue = parseInt(extractDigits(text), 10);
     const isValid = typedValue >= min;
     setErasedValue(isValid ? null : value);
     if (isValid) onChange(Math.min(typedValue, max));

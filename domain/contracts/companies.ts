@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MONTH_PATTERN } from '@/domain/moscow-time';
 import { MAX_SEARCH_LENGTH } from '../limits';
 import { LANGUAGES, SERVICE_CLASSES } from '../enums';
 import type { EndpointTable } from './endpoint';
@@ -77,7 +78,7 @@ export type CompanySearchQuery = z.infer<typeof searchQuerySchema>;
 
 /** `month` is `YYYY-MM`, in Moscow time. */
 const statementParamsSchema = idParamsSchema.extend({
-  month: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'invalid_date'),
+  month: z.string().regex(MONTH_PATTERN, 'invalid_date'),
 });
 
 const access = ['dispatcher'] as const;

@@ -93,7 +93,7 @@ test('replacing a driver takes a confirmation and is recorded in the history', a
   await expect(getOrderPanel(page)).toContainText('Сергей Волков → Артём Лебедев');
 });
 
-test('a wish that the assigned car cannot meet is called out until the dispatcher overrides it', async ({
+test('a wish that the assigned car cannot meet is flagged until the dispatcher overrides it', async ({
   openApp,
   server,
 }) => {

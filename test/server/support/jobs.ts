@@ -10,7 +10,7 @@ const RESCHEDULE_DUE_JOBS_SQL = `
 
 /**
  * Runs the jobs that are due by `context.now()`, and the due jobs that they enqueue, with the real worker.
- * A failed job is retried by a later call, once the clock has passed its backoff. Returns the jobs in error.
+ * A failed job is retried by a later call, never by the same one. Returns the jobs in error.
  */
 export async function runDueJobs(context: ServerContext): Promise<{ name: string; error: string }[]> {
   const options = {
