@@ -95,3 +95,15 @@ test('the unread badge counts new messages until the chat is opened', async ({ s
   await page.goBack();
   await expect(page.getByRole('button', { name: 'Chat', exact: true })).toBeVisible();
 });
+
+test('a message toast leaves the back button uncovered', async ({ server, openApp }) => {
+  const { passenger, driver, tripId } = await createRide(server);
+  const page = await openApp(passenger, '/favorites');
+  const backButton = (await page.getByRole('button', { name: 'Back' }).boundingBox())!;
+  await sendMessage(await openApp(driver, `/chat/${tripId}`), 'I am at the gate');
+  const toast = page.getByRole('button', { name: 'I am at the gate' });
+
+  await expect
+    .poll(async () => (await toast.boundingBox())?.y)
+    .toBeGreaterThan(backButton.y + backButton.height);
+});

@@ -194,3 +194,13 @@ test.describe('with its own clock and tariffs', () => {
     expect((await readOpenedOrder(page, passenger)).estimate).toBe(9000);
   });
 });
+
+test('the payment in the footer leads to the payment methods', async ({ openBuilder, server }) => {
+  const page = await openBuilder(await createPassenger(server));
+  const cashOption = page.getByRole('radio', { name: 'Cash' });
+  await expect(cashOption).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Cash' }).click();
+
+  await expect(cashOption).toBeInViewport();
+});

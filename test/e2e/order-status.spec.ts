@@ -124,3 +124,11 @@ test('the shared link shows the car, without the price, to someone who is signed
   await expect(guestPage.getByTestId('driver-details')).toContainText('Mercedes-Benz E-Class');
   await expect(guestPage.getByText('₽')).toHaveCount(0);
 });
+
+test('Cancel is in view while 12 cars wait for approval', async ({ openApp, server }) => {
+  const passenger = await createPassenger(server);
+  const order = await createOrder(passenger, { carCount: 12 });
+  const page = await openApp(passenger, `/orders/${order.id}`);
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+});
