@@ -9,6 +9,10 @@ const MIN_VISIBLE_SHIFT_PIXELS = 0.4;
 const MIN_VISIBLE_TURN_DEGREES = 2;
 const RIDE_APPEARANCE = { frameIntervalMs: 30, minScale: 0.85, minLabelZoom: 0 };
 const FLEET_APPEARANCE = { frameIntervalMs: 80, minScale: 0.45, minLabelZoom: 13 };
+/** After a slow frame, as without a GPU, redraws pause so that input gets most of the time. */
+const SLOW_FRAME_MS = 100;
+const BACKOFF_FACTOR = 6;
+const MAX_BACKOFF_MS = 3000;
 
 interface AnimatedCar {
   car: CanvasCar;
@@ -23,6 +27,8 @@ export function createCarAnimator(map: MapLibreMap) {
   let selectedCarId: string | null = null;
   let frameId: number | null = null;
   let drawnAtMs = -Infinity;
+  let frameRequestedAtMs = 0;
+  let backoffMs = 0;
 
   const getAppearance = () => (isFleetView(carsById.size) ? FLEET_APPEARANCE : RIDE_APPEARANCE);
   const getPose = (motion: CarMotion, nowMs: number) =>
@@ -49,21 +55,31 @@ export function createCarAnimator(map: MapLibreMap) {
     });
     setFeatures(map, 'ride-cars', features);
     drawnAtMs = nowMs;
+    backoffMs = 0;
+  }
+
+  function requestFrame(): number {
+    frameRequestedAtMs = performance.now();
+    return requestAnimationFrame(runFrame);
   }
 
   function runFrame(): void {
     const nowMs = performance.now();
     const cars = [...carsById.values()];
+    const frameMs = nowMs - frameRequestedAtMs;
+    if (frameMs > SLOW_FRAME_MS) backoffMs = Math.min(backoffMs + frameMs * BACKOFF_FACTOR, MAX_BACKOFF_MS);
+    const intervalMs = getAppearance().frameIntervalMs + backoffMs;
     // Waiting for the worker keeps a slow device from queueing frames.
-    const canDraw = nowMs - drawnAtMs >= getAppearance().frameIntervalMs && map.isSourceLoaded('ride-cars');
+    const canDraw = nowMs - drawnAtMs >= intervalMs && map.isSourceLoaded('ride-cars');
     if (canDraw && cars.some((car) => hasVisibleChange(car, nowMs))) drawCars(nowMs);
     const isSettled = cars.every(({ motion, drawnPose }) => drawnPose === motion.to);
-    frameId = isSettled ? null : requestAnimationFrame(runFrame);
+    frameId = isSettled ? null : requestFrame();
   }
 
   return {
     setCars(cars: readonly CanvasCar[], nextSelectedCarId: string | null): void {
       const nowMs = performance.now();
+      if (selectedCarId !== nextSelectedCarId || carsById.size === 0) drawnAtMs = -Infinity;
       selectedCarId = nextSelectedCarId;
       carsById = new Map(
         cars.map((car) => {
@@ -72,7 +88,7 @@ export function createCarAnimator(map: MapLibreMap) {
         }),
       );
       if (cars.length === 0) drawCars(nowMs);
-      frameId ??= requestAnimationFrame(runFrame);
+      frameId ??= requestFrame();
     },
 
     stop(): void {
