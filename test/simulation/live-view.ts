@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ClientEventName, ServerEventName } from '@/domain/contracts/socket-events';
-import { ApiError, NO_RESPONSE_STATUS } from '@/lib/api-error';
+import { ApiError, NO_RESPONSE_STATUS, toApiError } from '@/lib/api-error';
 import { connectSocket, type TestSocket } from '@/test/server/support/sockets';
 import { sendWithRetry, type Client } from './client';
 import type { Environment } from './environment';
