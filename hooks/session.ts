@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import type { ApiInput, ApiResponse } from '@/lib/api';
 import { clearAccountQueries } from '@/lib/query-cache';
 import { PROFILE_KEY } from '@/lib/query-keys';
+import { deleteSharedFiles } from '@/lib/save-file';
 import { useServices } from '@/lib/services';
 import { recordCodeRequest, useCodeRequest } from '@/store/code-request';
 import { useIsOnline } from '@/store/connectivity';
@@ -17,7 +18,7 @@ export function useClearAccount() {
   return useCallback(async () => {
     useSession.setState({ profile: null, token: null, expiredProfileId: null });
     clearAccountQueries(queryClient);
-    await Promise.all([clearAccountStores(storage), tokenStore.deleteToken()]);
+    await Promise.all([clearAccountStores(storage), tokenStore.deleteToken(), deleteSharedFiles()]);
   }, [queryClient, storage, tokenStore]);
 }
 

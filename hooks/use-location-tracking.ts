@@ -2,12 +2,18 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { isTripActive } from '@/domain/trip-state';
+import type { TrackingStatus } from '@/lib/location-fix';
 import { startTracking, stopTracking } from '@/lib/location-tracker';
 import { toServerTime } from '@/store/clock';
 import { getReportIntervalMs, useLocationSharing } from '@/store/location-sharing';
 import { useSession } from '@/store/session';
 import { useDriver, useDriverTrips } from './driver';
 import { useNow } from './use-now';
+
+function recordTrackingStatus(status: TrackingStatus): void {
+  useLocationSharing.setState({ isPermissionDenied: status === 'denied' });
+  if (status === 'newly_granted') useLocationSharing.setState({ isBackgroundOffered: true });
+}
 
 /** Runs the OS location updates while the driver has an active trip or is on shift. */
 export function useLocationTracking(): void {
@@ -34,7 +40,7 @@ export function useLocationTracking(): void {
     };
     const startUpdates = () =>
       startTracking({ intervalMs, notification }).then(
-        (status) => useLocationSharing.setState({ isPermissionDenied: status === 'denied' }),
+        recordTrackingStatus,
         // Android refuses to start a foreground service from the background. The listener below retries.
         () => undefined,
       );

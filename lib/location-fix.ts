@@ -14,4 +14,5 @@ export interface TrackingOptions {
   notification: { title: string; body: string };
 }
 
-export type TrackingStatus = 'started' | 'denied';
+/** `newly_granted` means started after a permission prompt, when background access can be offered. */
+export type TrackingStatus = 'started' | 'newly_granted' | 'denied';

@@ -18,8 +18,6 @@ export function defineLocationTask(handleFix: FixHandler): void {
 export async function startTracking({ intervalMs, notification }: TrackingOptions): Promise<TrackingStatus> {
   const { isGranted, wasRequested } = await ensureLocationPermission();
   if (!isGranted) return 'denied';
-  // Optional: updates started in the foreground continue without it, but do not survive termination.
-  if (wasRequested) await Location.requestBackgroundPermissionsAsync();
 
   await Location.startLocationUpdatesAsync(TASK_NAME, {
     accuracy: Location.Accuracy.High,
@@ -31,7 +29,12 @@ export async function startTracking({ intervalMs, notification }: TrackingOption
     showsBackgroundLocationIndicator: true,
     foregroundService: { notificationTitle: notification.title, notificationBody: notification.body },
   });
-  return 'started';
+  return wasRequested ? 'newly_granted' : 'started';
+}
+
+/** Optional: updates started in the foreground continue without it, but do not survive termination. */
+export async function requestBackgroundPermission(): Promise<void> {
+  await Location.requestBackgroundPermissionsAsync();
 }
 
 export async function stopTracking(): Promise<void> {

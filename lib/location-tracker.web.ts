@@ -34,3 +34,6 @@ export function startTracking({ intervalMs }: TrackingOptions): Promise<Tracking
 export async function stopTracking(): Promise<void> {
   clearInterval(intervalId);
 }
+
+/** A browser has no background permission. */
+export async function requestBackgroundPermission(): Promise<void> {}

@@ -14,3 +14,6 @@ export async function saveFile({
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
+
+/** A download leaves no copy in the app. */
+export async function deleteSharedFiles(): Promise<void> {}

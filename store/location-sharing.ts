@@ -14,6 +14,7 @@ export interface SharingTarget {
 
 interface LocationSharingState extends SharingTarget {
   isPermissionDenied: boolean;
+  isBackgroundOffered: boolean;
   lastFix: LocationFix | null;
   /** These three are by the phone's clock. */
   startedAtMs: number;
@@ -28,6 +29,7 @@ export const useLocationSharing = createAccountStore<LocationSharingState>(
     tripId: null,
     isOnShift: false,
     isPermissionDenied: false,
+    isBackgroundOffered: false,
     lastFix: null,
     startedAtMs: 0,
     sentAtMs: 0,

@@ -132,6 +132,12 @@ export const driver = {
     notificationTitle: 'Kareta is sharing your location',
     notificationBody: 'While you’re on shift or on a trip',
     openSettings: 'Open settings',
+    background: {
+      title: 'Location in the background',
+      message:
+        'On shift and on a trip, Kareta shares your location even when the app is closed, so that the dispatcher and the customer can see the car. On the next screen, allow access at all times.',
+      confirm: 'Continue',
+    },
     denied: {
       title: 'No access to your location',
       message: 'The customer and the dispatcher can’t see the car. Allow access in settings.',

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createInProcessRealtime } from '@/dev/in-process-realtime';
 import { createStorageTokenStore } from '@/lib/storage';
 import { createLocationReporter } from '@/store/location-reporter';
@@ -111,4 +111,15 @@ test('a denied permission offers the settings', async () => {
   await renderDriverTrip(buildDriverTrip({ state: 'en_route' }));
 
   expect(await screen.findByText('Open settings')).toBeOnTheScreen();
+});
+
+test('background location is requested only after its explanation', async () => {
+  fakeLocation.isPermissionDetermined = false;
+  await renderDriverTrip(buildDriverTrip({ state: 'en_route' }));
+  const continueButton = await screen.findByRole('button', { name: 'Continue' });
+  expect(fakeLocation.isBackgroundRequested).toBe(false);
+
+  fireEvent.press(continueButton);
+
+  expect(fakeLocation.isBackgroundRequested).toBe(true);
 });

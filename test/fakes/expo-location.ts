@@ -9,12 +9,22 @@ export const fakeLocation = {
   position: null as Coordinates | null,
   accuracyMeters: 5,
   canAskAgain: false,
+  /** False until the user has answered the system prompt. */
+  isPermissionDetermined: true,
+  isBackgroundRequested: false,
   /** The options of the running background task, or null when it is stopped. */
   taskOptions: null as { timeInterval?: number } | null,
 };
 
 export function resetFakeLocation(): void {
-  Object.assign(fakeLocation, { position: null, accuracyMeters: 5, canAskAgain: false, taskOptions: null });
+  Object.assign(fakeLocation, {
+    position: null,
+    accuracyMeters: 5,
+    canAskAgain: false,
+    isPermissionDetermined: true,
+    isBackgroundRequested: false,
+    taskOptions: null,
+  });
 }
 
 export function buildLocationObject({ lat, lng }: Coordinates) {
@@ -25,10 +35,20 @@ export function buildLocationObject({ lat, lng }: Coordinates) {
 }
 
 export async function getForegroundPermissionsAsync() {
+  if (!fakeLocation.isPermissionDetermined)
+    return { granted: false, status: 'undetermined', canAskAgain: true };
   const granted = fakeLocation.position !== null;
   return { granted, status: granted ? 'granted' : 'denied', canAskAgain: fakeLocation.canAskAgain };
 }
-export const requestForegroundPermissionsAsync = () => getForegroundPermissionsAsync();
+
+export function requestForegroundPermissionsAsync() {
+  fakeLocation.isPermissionDetermined = true;
+  return getForegroundPermissionsAsync();
+}
+
+export async function requestBackgroundPermissionsAsync() {
+  fakeLocation.isBackgroundRequested = true;
+}
 
 export async function getLastKnownPositionAsync() {
   return fakeLocation.position && buildLocationObject(fakeLocation.position);
