@@ -28,9 +28,12 @@ export function createAccessCheck({ config, sessions }: ServerContext) {
     duration: RATE_WINDOW_SECONDS,
   });
 
-  return async (request: IncomingMessage, access: Endpoint['access']): Promise<Caller> => {
-    const token = access === 'public' ? undefined : parseBearerToken(request.headers.authorization);
-    const user = token ? await sessions.authenticate(token) : null;
+  return async (
+    request: IncomingMessage,
+    access: Endpoint['access'],
+    token = parseBearerToken(request.headers.authorization),
+  ): Promise<Caller> => {
+    const user = token && access !== 'public' ? await sessions.authenticate(token) : null;
     if (user) {
       await consumeRateLimit(userLimiter, user.id);
       if (access.includes(user.role)) return { user, token };

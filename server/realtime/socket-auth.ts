@@ -1,20 +1,30 @@
+import assert from 'node:assert';
+import { ROLES } from '@/domain/enums';
 import { DomainError } from '@/domain/errors';
 import type { ServerContext } from '@/server/context';
-import { parseBearerToken } from '@/server/sessions/session-token';
+import { createAccessCheck } from '@/server/http/access';
 import type { LocalSockets, UserSocket } from './local-sockets';
 
 const MAX_SOCKETS_PER_PROFILE = 50;
 
-/** Sets `socket.data` from the handshake. A browser cannot set a WebSocket header, so it sends `auth.token`. */
-export async function authenticateSocket(context: ServerContext, sockets: LocalSockets, socket: UserSocket) {
-  const { auth, headers } = socket.handshake;
-  const token = typeof auth.token === 'string' ? auth.token : parseBearerToken(headers.authorization);
-  const user = token ? await context.sessions.authenticate(token) : null;
-  if (!token || !user) throw new DomainError('unauthorized', 'A valid session token is required');
-  if (sockets.listByProfile(user.id).length >= MAX_SOCKETS_PER_PROFILE) {
-    throw new DomainError('rate_limited', `A profile may have at most ${MAX_SOCKETS_PER_PROFILE} sockets`);
-  }
-  socket.data = { user, token };
+/** Returns a function that sets `socket.data` from the handshake, which has the rate limits of a request. */
+export function createSocketAuthenticator(context: ServerContext, sockets: LocalSockets) {
+  const checkAccess = createAccessCheck(context);
+
+  return async (socket: UserSocket): Promise<void> => {
+    // A browser cannot set a WebSocket header, so it sends `auth.token`.
+    const { auth } = socket.handshake;
+    const { user, token } = await checkAccess(
+      socket.request,
+      ROLES,
+      typeof auth.token === 'string' ? auth.token : undefined,
+    );
+    assert(user && token, 'checkAccess must identify the caller of a non-public route');
+    if (sockets.listByProfile(user.id).length >= MAX_SOCKETS_PER_PROFILE) {
+      throw new DomainError('rate_limited', `A profile may have at most ${MAX_SOCKETS_PER_PROFILE} sockets`);
+    }
+    socket.data = { user, token };
+  };
 }
 
 /** Disconnects the sockets whose session has ended, or cannot be checked. */

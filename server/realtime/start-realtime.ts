@@ -8,7 +8,7 @@ import { SESSIONS_CHANGED_TOPIC } from '@/server/sessions/session-store';
 import { createClientEventListener } from './client-events';
 import { startDriverPresence } from './driver-presence';
 import { LocalSockets, type UserSocket } from './local-sockets';
-import { authenticateSocket, reauthenticateSockets } from './socket-auth';
+import { createSocketAuthenticator, reauthenticateSockets } from './socket-auth';
 import { DISCONNECT_TOPIC, EVENT_TOPIC } from './topics';
 
 /** A larger packet closes the connection. */
@@ -44,6 +44,7 @@ export async function startRealtime(
   const stopPositionStorage = await startPositionStorage(context);
   const presence = startDriverPresence(context);
   const handleClientEvent = createClientEventListener(context);
+  const authenticateSocket = createSocketAuthenticator(context, sockets);
   subscribeToBus(context, sockets);
 
   const io = new Server(httpServer, {
@@ -53,7 +54,7 @@ export async function startRealtime(
   });
 
   io.use((socket, next) => {
-    authenticateSocket(context, sockets, socket).then(
+    authenticateSocket(socket).then(
       () => next(),
       (error) => {
         const body = toDomainError(error, context.logger).toBody();

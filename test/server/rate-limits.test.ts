@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { getClientAddress } from '@/server/http/client-address';
 import { setUpServer } from './support/set-up-server';
+import { connectSocket } from './support/sockets';
 import { createPassenger, generatePhone } from './support/users';
 
 describe('behind one proxy', () => {
@@ -20,6 +21,12 @@ describe('behind one proxy', () => {
     for (let count = 0; count < 3; count++) await busyPassenger.api.request('GET /me');
     expect((await busyPassenger.api.requestError('GET /me')).status).toBe(429);
     expect((await otherPassenger.api.request('GET /me')).id).toBe(otherPassenger.id);
+  });
+
+  test('a socket handshake over the limit is refused', async () => {
+    const passenger = await createPassenger(server);
+    for (let count = 0; count < 3; count++) (await connectSocket(server, passenger)).socket.close();
+    await expect(connectSocket(server, passenger)).rejects.toThrow('rate_limited');
   });
 
   test('an address over the limit is told when to retry', async () => {
