@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/core/Banner';
+import { ScrollAnchor } from '@/components/core/ScrollAnchor';
 import { findSeatAdvice } from '@/domain/seat-advice';
 import type { WishForm } from '@/lib/wish-form';
 import { formatAge } from './use-wish-text';
@@ -32,6 +33,8 @@ export function SeatAdviceBanner({ form: { nanny, seatCategories }, onChange }: 
         label: t('wishes.seat.applyAdvice', { category }),
         onPress: () => onChange({ seatCategories: advisedCategories }),
       }}
-    />
+    >
+      <ScrollAnchor />
+    </Banner>
   );
 }

@@ -8,19 +8,21 @@ const CITY_CENTER_CORNERS = [
   { lat: 55.785, lng: 37.68 },
 ];
 
-function clampToRingRoad({ lat, lng }: Coordinates): Coordinates {
-  return {
-    lat: Math.min(Math.max(lat, RING_ROAD_SOUTHWEST.lat), RING_ROAD_NORTHEAST.lat),
-    lng: Math.min(Math.max(lng, RING_ROAD_SOUTHWEST.lng), RING_ROAD_NORTHEAST.lng),
-  };
+function isWithinRingRoad({ lat, lng }: Coordinates): boolean {
+  return (
+    lat >= RING_ROAD_SOUTHWEST.lat &&
+    lat <= RING_ROAD_NORTHEAST.lat &&
+    lng >= RING_ROAD_SOUTHWEST.lng &&
+    lng <= RING_ROAD_NORTHEAST.lng
+  );
 }
 
 /**
- * The city center and the first known positions of `cars`, no wider than the ring road.
+ * The city center and the first known positions of the `cars` within the ring road.
  * Later positions are ignored, so that the camera stays still while the fleet moves.
  */
 export function useFleetFocus(cars: readonly Coordinates[]): Coordinates[] {
   const [focus, setFocus] = useState<Coordinates[] | null>(null);
-  if (!focus && cars.length > 0) setFocus([...CITY_CENTER_CORNERS, ...cars.map(clampToRingRoad)]);
+  if (!focus && cars.length > 0) setFocus([...CITY_CENTER_CORNERS, ...cars.filter(isWithinRingRoad)]);
   return focus ?? [RING_ROAD_SOUTHWEST, RING_ROAD_NORTHEAST];
 }
