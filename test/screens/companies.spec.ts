@@ -44,10 +44,11 @@ test('console companies', async ({ openApp, server, t }) => {
   });
   await createOrder(employee, { paymentMethodId: employee.corporateMethodId });
   await page.reload();
-  await expect(page.getByText(company.name)).toBeVisible();
+  const companyRow = page.getByRole('button', { name: company.name });
+  await expect(companyRow).toBeVisible();
   await captureScreen(page, 'companies-list', { widths: [390] });
 
-  await page.getByText(company.name).click();
+  await companyRow.click();
   await expect(page.getByText(LONG_NAME)).toBeVisible();
   await captureScreen(page, 'companies-statement');
 
