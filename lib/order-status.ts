@@ -14,7 +14,7 @@ const STATE_PRIORITY: readonly TripState[] = [
   'cancelled',
 ];
 
-interface StatusOrder {
+export interface StatusOrder {
   state: OrderState;
   scheduledAt: string | null;
   trips: readonly { state: TripState }[];

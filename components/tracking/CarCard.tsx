@@ -10,12 +10,14 @@ import { Touchable } from '@/components/core/Touchable';
 import { colors, radii, space, tones } from '@/constants/theme';
 import type { ServiceClass } from '@/domain/enums';
 import { useFormat } from '@/hooks/use-format';
+import type { OrderStatus } from '@/lib/order-status';
 import { joinDetails } from '@/lib/text';
 import { getStatusTitle, STATUS_APPEARANCES } from './status-appearance';
 import type { TrackedTrip } from './use-status-message';
 
 interface CarCardProps {
   trip: TrackedTrip;
+  status: OrderStatus;
   serviceClass: ServiceClass;
   isExpanded: boolean;
   onToggle: () => void;
@@ -23,14 +25,12 @@ interface CarCardProps {
 }
 
 /** One car of a multi-car order. */
-export function CarCard({ trip, serviceClass, isExpanded, onToggle, children }: CarCardProps) {
+export function CarCard({ trip, status, serviceClass, isExpanded, onToggle, children }: CarCardProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const { icon, tone } = STATUS_APPEARANCES[trip.state];
+  const { icon, tone } = STATUS_APPEARANCES[status];
   const statusText =
-    trip.state === 'cancelled'
-      ? t('catalog.tripState.cancelled')
-      : getStatusTitle(trip.state, serviceClass, t);
+    trip.state === 'cancelled' ? t('catalog.tripState.cancelled') : getStatusTitle(status, serviceClass, t);
   const statusParts = [statusText, trip.etaMin && formatDuration(trip.etaMin)];
 
   return (

@@ -4,6 +4,7 @@ import { Section } from '@/components/core/Section';
 import { Text } from '@/components/core/Text';
 import { colors } from '@/constants/theme';
 import type { ServiceClass } from '@/domain/enums';
+import { getOrderStatus, type StatusOrder } from '@/lib/order-status';
 import { CarCard } from './CarCard';
 import type { TrackedTrip } from './use-status-message';
 
@@ -13,7 +14,7 @@ export interface TripSelection {
 }
 
 interface CarListProps<Trip> extends TripSelection {
-  order: { class: ServiceClass; trips: readonly Trip[] };
+  order: Omit<StatusOrder, 'trips'> & { class: ServiceClass; trips: readonly Trip[] };
   renderDetails: (trip: Trip) => ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function CarList<Trip extends TrackedTrip>({
         <CarCard
           key={trip.id}
           trip={trip}
+          status={trip.state === 'searching' ? getOrderStatus({ ...order, trips: [trip] }) : trip.state}
           serviceClass={order.class}
           isExpanded={trip.id === selectedTripId}
           onToggle={() => onSelectTrip(trip.id === selectedTripId ? null : trip.id)}

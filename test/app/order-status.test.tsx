@@ -173,3 +173,15 @@ test('a cancelled order offers no return trip', async () => {
   expect(screen.getByText(t('trips.repeat'))).toBeOnTheScreen();
   expect(screen.queryByText(t('trips.returnTrip'))).toBeNull();
 });
+
+test('the cars of an order that awaits approval are not shown as searching', async () => {
+  const trips = [1, 2].map((carNumber) =>
+    buildTrip({ id: `trip-${carNumber}`, carNumber, state: 'searching' }),
+  );
+  const order = buildOrder({ state: 'needs_dispatch', carCount: 2, trips });
+  await renderApp(`/orders/${order.id}`, { routes: { 'GET /orders/:id': order } });
+
+  const [firstCard] = await screen.findAllByTestId('car-card');
+
+  expect(within(firstCard).getByText('Awaiting approval')).toBeOnTheScreen();
+});
