@@ -4,11 +4,15 @@ import type { MapCanvasProps } from './map-props';
 
 /** Loads MapLibre after the screen has drawn. As a query, a failed download is retried on reconnect. */
 export function MapCanvas(props: MapCanvasProps) {
-  const { data: WebMap, isPending } = useQuery({
+  const { data: MapLibreCanvas, isPending } = useQuery({
     queryKey: ['web-map'],
-    queryFn: async () => (await import('./web/WebMap')).WebMap,
+    queryFn: async () => (await import('./web/MapLibreCanvas')).MapLibreCanvas,
     staleTime: Infinity,
     gcTime: Infinity,
   });
-  return WebMap ? <WebMap {...props} /> : <View style={StyleSheet.absoluteFill} aria-busy={isPending} />;
+  return MapLibreCanvas ? (
+    <MapLibreCanvas {...props} />
+  ) : (
+    <View style={StyleSheet.absoluteFill} aria-busy={isPending} />
+  );
 }

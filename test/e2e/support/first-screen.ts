@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 
 /** These chunks load after the first screen has drawn. */
-export const LATER_CHUNK_PATTERN = /\/(WebMap|deferred-screens)-\w+\.js$/;
+export const LATER_CHUNK_PATTERN = /\/(MapLibreCanvas|deferred-screens)-\w+\.js$/;
 
 /**
  * Opens the app with the later chunks blocked, and returns the gzipped bytes of every script that

@@ -13,7 +13,7 @@ import { SvgMap } from './SvgMap';
 const CONTAINER_STYLE = { position: 'absolute', inset: 0 } as const;
 
 /** Draws the operator's style, falling back to the bundled sketch, and to an SVG sketch without WebGL. */
-export function WebMap(props: MapCanvasProps) {
+export function MapLibreCanvas(props: MapCanvasProps) {
   const language = useSettings((settings) => settings.language);
   const configuredStyleUrl = useConfig().data?.mapStyleUrl ?? null;
   const [hasStyleFailed, setHasStyleFailed] = useState(false);
