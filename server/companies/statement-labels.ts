@@ -43,7 +43,7 @@ const en: StatementLabels = {
   origin: 'From',
   destination: 'To',
   class: 'Class',
-  costCenter: 'Cost center',
+  costCenter: 'Cost centre',
   fare: 'Fare, ₽',
   total: 'Total',
   operator: 'Operator',
