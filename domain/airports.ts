@@ -1,5 +1,5 @@
 import airports from './data/airports.json';
-import { getDistanceKm, type Coordinates } from './geometry';
+import { getDistanceKm, KM_PER_LAT_DEGREE, type Coordinates } from './geometry';
 
 const AIRFIELD_RADIUS_KM = 2;
 const TERMINAL_RADIUS_KM = 0.6;
@@ -15,5 +15,10 @@ const zones = airports.flatMap((airport) => [
 ]);
 
 export function isAtAirport(point: Coordinates): boolean {
-  return zones.some(({ center, radiusKm }) => getDistanceKm(center, point) <= radiusKm);
+  // The latitude test rules out nearly every zone without trigonometry.
+  return zones.some(
+    ({ center, radiusKm }) =>
+      Math.abs(center.lat - point.lat) * KM_PER_LAT_DEGREE <= radiusKm &&
+      getDistanceKm(center, point) <= radiusKm,
+  );
 }

@@ -21,7 +21,7 @@ const ROUTE_TTL_MS = 15 * 60_000;
 const FALLBACK_TTL_MS = 3 * 60_000;
 
 function getEstimatedRoute(from: Coordinates, to: Coordinates): RoadRoute {
-  return { ...estimateRoute(from, to), routeSource: 'estimate', routePath: null };
+  return { routeSource: 'estimate', routePath: null, ...estimateRoute(from, to) };
 }
 
 export function createRoadRouter({ valhallaUrl, logger, timeoutMs = 2000 }: RoadRouterOptions): RoadRouter {

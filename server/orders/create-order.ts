@@ -122,11 +122,8 @@ async function findEarlierOrder(
 
 export async function createOrder(context: ServerContext, command: CreateOrderCommand): Promise<OrderRecord> {
   // A retry may carry a refreshed acceptedEstimate and is still the same order.
-  const requestHash = hash(
-    'sha256',
-    JSON.stringify({ ...command.request, acceptedEstimate: undefined }),
-    'base64url',
-  );
+  const { acceptedEstimate, ...orderContent } = command.request;
+  const requestHash = hash('sha256', JSON.stringify(orderContent), 'base64url');
   try {
     return await createNewOrder(context, command, requestHash);
   } catch (error) {

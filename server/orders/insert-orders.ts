@@ -16,12 +16,16 @@ type InsertedRow = Pick<
   'id' | 'number' | 'paymentKind' | 'cardLast4' | 'companyId' | 'company' | 'purpose' | 'costCenter'
 >;
 
-const MAX_BATCH_SIZE = 50;
+/** Small enough that a burst spreads over several connections. */
+const MAX_BATCH_SIZE = 16;
 
 const INSERT_ORDERS = `
   WITH input AS (
-    SELECT * FROM jsonb_to_recordset($1) AS (id uuid, "profileId" uuid, "createdBy" uuid, "actorRole" profile_role,
-      "idempotencyKey" text, "requestHash" text, state order_state, "reviewReasons" text[], class service_class,
+    SELECT fields.*, "actorRole", "idempotencyKey", "requestHash"
+    FROM jsonb_to_recordset($1) AS submission ("order" jsonb, "actorRole" profile_role, "idempotencyKey" text,
+      "requestHash" text)
+    CROSS JOIN jsonb_to_record(submission."order") AS fields (id uuid, "profileId" uuid, "createdBy" uuid,
+      state order_state, "reviewReasons" text[], class service_class,
       "originPlace" jsonb, "destPlace" jsonb, "scheduledAt" timestamptz, "carCount" smallint,
       "paymentMethodId" uuid, "costCenter" text, note text, wishes jsonb, delivery jsonb, rider jsonb,
       "transferNumber" text, km numeric, minutes integer, "routeSource" route_source, "routePath" jsonb,
@@ -58,9 +62,8 @@ const INSERT_ORDERS = `
 
 function toInputRow({ order, actor, idempotency }: OrderSubmission) {
   return {
-    ...order,
-    passenger: undefined,
-    trips: order.trips.map((trip) => trip.id),
+    // Only existing keys follow the spread: on Node 20, adding a key to a spread copy is several times slower.
+    order: { ...order, passenger: undefined, trips: order.trips.map((trip) => trip.id) },
     actorRole: actor?.role,
     idempotencyKey: idempotency?.key,
     requestHash: idempotency?.requestHash,
@@ -85,7 +88,7 @@ export async function insertOrders(
     const row = rows.find(({ id }) => id === order.id);
     if (!row) return null;
     return {
-      order: { ...order, ...row },
+      order: Object.assign(order, row),
       actor,
       events: [{ type: 'created', tripId: null, details: {}, createdAt: order.createdAt }],
     };

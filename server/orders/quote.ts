@@ -14,7 +14,7 @@ import type { ServerContext } from '@/server/context';
 
 /** The server decides the service area, whatever the client sent. */
 export function resolvePlace(place: PlaceInput): Place {
-  return { ...place, inServiceArea: isInServiceArea(place) };
+  return Object.assign({}, place, { inServiceArea: isInServiceArea(place) });
 }
 
 export function toBookedTariff(tariff: BookedTariff, pickup: Coordinates): BookedTariff {

@@ -40,8 +40,8 @@ export async function startPositionStorage(context: ServerContext): Promise<() =
     const batch = unwritten;
     unwritten = new Map();
     const rows = Array.from(batch.values(), ({ position, track }) => ({
-      ...position,
       recordedAtMs: track.fix.recordedAtMs,
+      ...position,
     }));
     try {
       await context.client.query({
