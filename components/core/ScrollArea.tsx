@@ -51,7 +51,8 @@ export function ScrollArea({ contentStyle, children, ...props }: ScrollAreaProps
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
-      scrollEventThrottle={100}
+      // With a stale offset, a submit right after a scroll would leave its error off screen.
+      scrollEventThrottle={1}
       onScroll={(event) => (viewport.current.top = event.nativeEvent.contentOffset.y)}
       onLayout={(event) => (viewport.current.height = event.nativeEvent.layout.height)}
     >
